@@ -12,3 +12,4 @@ PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 STEP_MAKER = "test.fake_step_maker.FakeStepMaker"
 PUSH_SENDER = "apps.notifications.push_sender.WebSocketPushSender"
 DATABASES["default"]["OPTIONS"]["options"] = "-c synchronous_commit=off"
+REST_FRAMEWORK["TEST_REQUEST_DEFAULT_FORMAT"] = "json"

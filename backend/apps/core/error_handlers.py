@@ -1,16 +1,20 @@
 """Converts the exceptions of DRF and Django to the ApiError response."""
 
+import logging
 from collections import defaultdict
 from collections.abc import Iterator
 from http import HTTPStatus
 from typing import Any
 
+from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 
 from apps.core import errors
+
+logger = logging.getLogger(__name__)
 
 ERROR_CLASS_BY_EXCEPTION: dict[type[Exception], type[errors.ApiError]] = {
     Http404: errors.NotFoundError,
@@ -55,6 +59,9 @@ def _convert_exception(exception: Exception) -> errors.ApiError | None:
         return _convert_validation_error(exception)
     if isinstance(exception, exceptions.ParseError):
         return errors.InvalidInputError(str(exception.detail))
+    if isinstance(exception, OperationalError):
+        logger.error("Database operation failed", exc_info=exception)
+        return errors.ServiceUnavailableError()
     error_class = ERROR_CLASS_BY_EXCEPTION.get(type(exception))
     return error_class() if error_class else None
 

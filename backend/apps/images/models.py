@@ -6,10 +6,9 @@ from apps.learners.models import Learner
 
 
 class Image(models.Model):
-    """A photo for a card or reward. The linked phone can read it only once `is_in_snapshot` is set."""
+    """A photo for a card or reward. Deleting the row deletes the file (see receivers.py)."""
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     learner = models.ForeignKey(Learner, on_delete=models.CASCADE, related_name="images")
     file = models.FileField(upload_to="images")
-    is_in_snapshot = models.BooleanField(default=False)
     created_at = models.DateTimeField(auto_now_add=True)

@@ -25,6 +25,8 @@ class Learner(models.Model):
     sound_enabled = models.BooleanField(default=True)
     haptics_enabled = models.BooleanField(default=True)
     revision = models.PositiveBigIntegerField(default=0)
+    # Local date on which the schedules app last created repeat entries.
+    materialized_on = models.DateField(null=True)
     created_at = models.DateTimeField(auto_now_add=True)
 
     class Meta:
@@ -36,6 +38,9 @@ class Learner(models.Model):
 
     def get_today(self) -> date:
         return timezone.localdate(timezone=ZoneInfo(self.time_zone))
+
+    def get_linked_device(self) -> "DeviceLink | None":
+        return DeviceLink.objects.filter_linked().filter(learner=self).first()
 
 
 class Role(models.TextChoices):

@@ -26,6 +26,11 @@ class IsCaregiver(IsCaregiverOrLinkedDevice):
         return super().has_permission(request, view) and request.user.is_authenticated
 
 
+class IsLinkedDevice(IsCaregiverOrLinkedDevice):
+    def has_permission(self, request: Request, view: "APIView") -> bool:
+        return super().has_permission(request, view) and get_device_link(request) is not None
+
+
 class CanUploadCompletions(BasePermission):
     """Also admits an unlinked phone, until the view calls finish_last_upload."""
 

@@ -1,0 +1,1 @@
+<a id="open-app" href="{{ link_url }}" style="display: block; padding: 16px; border-radius: 28px; background: #1b2a4a; color: #fff; font-weight: 600; text-align: center; text-decoration: none">Open Pictostep</a>

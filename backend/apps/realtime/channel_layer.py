@@ -1,0 +1,5 @@
+from channels.layers import InMemoryChannelLayer
+
+
+class SingleProcessChannelLayer(InMemoryChannelLayer):
+    pass
