@@ -2838,6 +2838,9 @@ components:
           description: If true, entries replaces the cached schedule.
         learner:
           $ref: '#/components/schemas/LearnerSettings'
+        pin_hash:
+          type: string
+          nullable: true
         window_end:
           type: string
           format: date
@@ -2855,6 +2858,7 @@ components:
       - entries
       - is_full
       - learner
+      - pin_hash
       - removed_entry_ids
       - window_end
     SyncEntry:
