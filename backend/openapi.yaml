@@ -2163,9 +2163,8 @@ components:
           type: string
         time_zone:
           type: string
-        pin_hash:
-          type: string
-          nullable: true
+        has_pin:
+          type: boolean
         tts_enabled:
           type: boolean
         tts_rate:
@@ -2188,9 +2187,9 @@ components:
       - avatar
       - device
       - haptics_enabled
+      - has_pin
       - id
       - nickname
-      - pin_hash
       - role
       - sound_enabled
       - time_zone
@@ -2208,9 +2207,8 @@ components:
           type: string
         time_zone:
           type: string
-        pin_hash:
-          type: string
-          nullable: true
+        has_pin:
+          type: boolean
         tts_enabled:
           type: boolean
         tts_rate:
@@ -2223,9 +2221,9 @@ components:
       required:
       - avatar
       - haptics_enabled
+      - has_pin
       - id
       - nickname
-      - pin_hash
       - sound_enabled
       - time_zone
       - tts_enabled

@@ -16,6 +16,6 @@ from apps.realtime.consumer import EventConsumer  # noqa: E402
 application = ProtocolTypeRouter(
     {
         "http": BodyLimitMiddleware(django_application, limit_by_path={"/images": PHOTO_BODY_LIMIT}),
-        "websocket": URLRouter([path("ws", EventConsumer.as_asgi())]),
+        "websocket": URLRouter([path("ws", EventConsumer.as_asgi())]),  # type: ignore[arg-type, list-item]
     }
 )

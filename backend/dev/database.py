@@ -21,7 +21,8 @@ def drop_database() -> None:
 
 def _execute_on_server(statement: sql.Composed) -> int:
     """Run `statement` in the server's maintenance database, and return its row count."""
-    parameters = connection.get_connection_params() | {"dbname": "postgres", "connect_timeout": CONNECT_TIMEOUT_SECONDS}
+    parameters = connection.get_connection_params()
+    parameters.update(dbname="postgres", connect_timeout=CONNECT_TIMEOUT_SECONDS)
     try:
         with psycopg.connect(**parameters, autocommit=True) as server_connection:
             return server_connection.execute(statement).rowcount

@@ -10,7 +10,7 @@ from apps.core.errors import PayloadTooLargeError
 Message = Mapping[str, Any]
 Receive = Callable[[], Awaitable[Message]]
 Send = Callable[[Message], Awaitable[None]]
-Application = Callable[[dict[str, Any], Receive, Send], Awaitable[None]]
+Application = Callable[..., Awaitable[None]]
 
 MEGABYTE = 1024 * 1024
 

@@ -5,7 +5,8 @@ from typing import Any
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
-from channels.layers import get_channel_layer
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import channel_layers
 from django.db import transaction
 
 
@@ -38,4 +39,6 @@ def broadcast_tokens_revoked(*, user_id: UUID, token_ids: Iterable[UUID]) -> Non
 
 def _send_on_commit(group: str, message: dict[str, Any]) -> None:
     # robust=True logs a Redis outage instead of failing a request whose write is already committed.
-    transaction.on_commit(lambda: async_to_sync(get_channel_layer().group_send)(group, message), robust=True)
+    transaction.on_commit(
+        lambda: async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)(group, message), robust=True
+    )

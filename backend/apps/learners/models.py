@@ -36,6 +36,10 @@ class Learner(models.Model):
             )
         ]
 
+    @property
+    def has_pin(self) -> bool:
+        return self.pin_hash is not None
+
     def get_today(self) -> date:
         return timezone.localdate(timezone=ZoneInfo(self.time_zone))
 

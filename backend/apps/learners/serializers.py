@@ -18,7 +18,7 @@ class LearnerSettingsSerializer(serializers.Serializer):
     nickname = serializers.CharField()
     avatar = serializers.CharField()
     time_zone = serializers.CharField()
-    pin_hash = serializers.CharField(allow_null=True)
+    has_pin = serializers.BooleanField()
     tts_enabled = serializers.BooleanField()
     tts_rate = serializers.FloatField()
     sound_enabled = serializers.BooleanField()

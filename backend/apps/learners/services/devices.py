@@ -30,7 +30,7 @@ class DeviceSession:
 def create_link(*, user: Caregiver, learner_id: UUID) -> IssuedCode:
     """Issue a pairing code in place of the open one. A linked phone stays linked until the code is claimed."""
     membership = lock_membership(user=user, learner_id=learner_id)
-    if membership.learner.pin_hash is None:
+    if not membership.learner.has_pin:
         raise InvalidStateError("Set a secret code before linking a phone.")
     DeviceLink.objects.filter(learner_id=learner_id, code_digest__isnull=False).delete()
     return issue_code(DeviceLink, membership=membership, length=LINK_CODE_LENGTH, lifetime=LINK_CODE_LIFETIME)
