@@ -1,0 +1,51 @@
+"""Loads the vocabulary and the rules in data/."""
+
+import re
+import tomllib
+from pathlib import Path
+from typing import Any
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
+FRAGMENT_REFERENCE_PATTERN = re.compile(r"(?<!\?P)<(\w+)>")
+
+
+def load_data_file(path: str | Path) -> dict[str, Any]:
+    return tomllib.loads((DATA_DIRECTORY / path).read_text(encoding="utf-8"))
+
+
+def split_list(comma_separated_text: str) -> list[str]:
+    return [item.strip() for item in comma_separated_text.split(",")]
+
+
+def collapse_spaces(text: str) -> str:
+    return re.sub(" +", " ", text).strip()
+
+
+class RuleFile:
+    """The named regular expressions and rewrite lists of one data file."""
+
+    def __init__(self, path: str) -> None:
+        data = load_data_file(path)
+        self.fragments: dict[str, str] = data["fragments"]
+        self.patterns = {name: self.compile_pattern(source) for name, source in data["patterns"].items()}
+        self.rewrites: dict[str, list[tuple[re.Pattern[str], str]]] = {
+            name: [(self.compile_pattern(source), replacement) for source, replacement in rules]
+            for name, rules in data["rewrites"].items()
+        }
+
+    def compile_pattern(self, source: str) -> re.Pattern[str]:
+        while FRAGMENT_REFERENCE_PATTERN.search(source):
+            source = FRAGMENT_REFERENCE_PATTERN.sub(lambda match: self.fragments[match[1]], source)
+        return re.compile(source.replace("\n", ""), re.IGNORECASE | re.MULTILINE)
+
+    def apply_rewrites(self, name: str, text: str) -> str:
+        for pattern, replacement in self.rewrites[name]:
+            text = collapse_spaces(pattern.sub(replacement, text))
+        return text
+
+    def find_first_rewrite(self, name: str, text: str) -> str | None:
+        """Return the result of the first rule that matches text, or None."""
+        for pattern, replacement in self.rewrites[name]:
+            if match := pattern.match(text):
+                return match.expand(replacement)
+        return None

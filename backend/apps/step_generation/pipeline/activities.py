@@ -1,0 +1,99 @@
+"""The activity catalog, and the lookup of the activity that a phrase names."""
+
+from dataclasses import dataclass
+from functools import cache
+from itertools import product
+from typing import Any
+
+from apps.step_generation.data_files import DATA_DIRECTORY, load_data_file, split_list
+from apps.step_generation.pipeline.vocabulary import PARTICLES, PATTERNS, PREPOSITIONS, WORD_CLASSES, is_adverb
+from apps.step_generation.step_maker import Step
+from apps.symbols.catalog import load_symbols
+from apps.symbols.english import extract_terms
+
+ESSENTIAL_STEP_PREFIX = "*"
+GENERIC_TERMS = frozenset(extract_terms(" ".join(sorted(WORD_CLASSES["generic_words"]))))
+
+
+@dataclass(frozen=True, eq=False)
+class Activity:
+    id: str
+    aliases: tuple[str, ...]
+    # A composite activity, such as the morning routine, consists of other activities.
+    is_composite: bool
+    # A setting, such as school, is often mentioned only as the time or location of another activity.
+    is_setting: bool
+    steps: tuple[Step, ...]
+    essential_steps: tuple[Step, ...]
+    summary: Step
+    # Steps that other activities of the same routine omit: nobody takes off pajamas after a shower.
+    covered_symbol_ids: frozenset[str]
+
+
+def parse_step(entry: str, labels: dict[str, str]) -> Step:
+    """Parse "symbol-id" or "symbol-id: Text". The text defaults to the symbol's label."""
+    symbol_id, _, text = entry.removeprefix(ESSENTIAL_STEP_PREFIX).partition(": ")
+    return Step(text or labels[symbol_id], symbol_id)
+
+
+def expand_alias(alias: str) -> list[str]:
+    """Expand "set/lay table" to "set table" and "lay table"."""
+    return [" ".join(words) for words in product(*(word.split("/") for word in alias.split()))]
+
+
+def parse_activity(activity_id: str, entry: dict[str, Any], labels: dict[str, str]) -> Activity:
+    summary = parse_step(entry["summary"], labels)
+    essential_entries = [step for step in entry["steps"] if step.startswith(ESSENTIAL_STEP_PREFIX)]
+    return Activity(
+        id=activity_id,
+        aliases=tuple(text for alias in split_list(entry["aliases"]) for text in expand_alias(alias)),
+        is_composite=entry.get("is_composite", False),
+        is_setting=entry.get("is_setting", False),
+        steps=tuple(parse_step(step, labels) for step in entry["steps"]),
+        essential_steps=tuple(parse_step(step, labels) for step in essential_entries) or (summary,),
+        summary=summary,
+        covered_symbol_ids=frozenset([summary.symbol_id, *entry.get("covers", [])]),
+    )
+
+
+@cache
+def load_activities() -> tuple[Activity, ...]:
+    labels = {symbol.id: symbol.label for symbol in load_symbols()}
+    return tuple(
+        parse_activity(activity_id, entry, labels)
+        for path in sorted(DATA_DIRECTORY.glob("activities/*.toml"))
+        for activity_id, entry in load_data_file(path).items()
+    )
+
+
+@cache
+def load_alias_index() -> dict[frozenset[str], Activity]:
+    """Map the terms of each alias to its activity, the most specific alias first."""
+    index = {frozenset(extract_terms(alias)): activity for activity in load_activities() for alias in activity.aliases}
+    return dict(sorted(index.items(), key=lambda item: (-len(item[0] - GENERIC_TERMS), -len(item[0]))))
+
+
+def find_activity_by_terms(terms: set[str]) -> Activity | None:
+    specific_terms = terms - GENERIC_TERMS
+    return next((activity for alias, activity in load_alias_index().items() if specific_terms <= alias <= terms), None)
+
+
+def find_exact_activity(text: str) -> Activity | None:
+    """Return the activity whose alias accounts for every specific word of text."""
+    return find_activity_by_terms(set(extract_terms(text)))
+
+
+def find_activity(text: str, *, has_verb: bool) -> Activity | None:
+    """Also accept modifiers and trailing details: "ride the city bus to work", but not "give the dog a bath"."""
+    words = [word for word in text.split() if not is_adverb(word)]
+    detail_indexes = [index for index, word in enumerate(words) if word in PREPOSITIONS and index > has_verb]
+    for end in (len(words), *reversed(detail_indexes)):
+        terms = extract_terms(" ".join(words[:end]))
+        if activity := find_activity_by_terms(set(terms)):
+            return activity
+        for start in reversed(range(has_verb, len(terms) - 1)):
+            if terms[start] in PARTICLES or PATTERNS["meaning_modifier"].fullmatch(terms[start]):
+                break
+            if activity := find_activity_by_terms({*terms[:start], terms[-1]}):
+                return activity
+    return None

@@ -1,0 +1,122 @@
+"""Stage 4: rewrite each clause as a command to the learner, or classify it as a noun phrase or a statement."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import Enum, auto
+
+from apps.step_generation.pipeline.activities import find_exact_activity
+from apps.step_generation.pipeline.segmentation import Clause, Relation
+from apps.step_generation.pipeline.vocabulary import (
+    ACTION_VERBS,
+    FUNCTION_WORDS,
+    PATTERNS,
+    RULES,
+    WORD_CLASSES,
+    find_action_verb,
+    get_noun_category,
+    is_adverb,
+)
+from apps.symbols.english import get_lemmas
+
+MAX_NOUN_PHRASE_WORD_COUNT = 7
+
+
+class PhraseKind(Enum):
+    COMMAND = auto()
+    NOUN = auto()
+    STATEMENT = auto()
+
+
+@dataclass(frozen=True)
+class Phrase:
+    text: str
+    kind: PhraseKind
+    clause: Clause
+    # The noun that the phrase's "it" or "them" probably refers to.
+    referent: str = ""
+
+
+def parse_clauses(clauses: Sequence[Clause]) -> list[Phrase]:
+    return [parse_clause(clause) for clause in clauses if not PATTERNS["pleasantry"].match(clause.text)]
+
+
+def parse_clause(clause: Clause) -> Phrase:
+    statement = Phrase(clause.text, PhraseKind.STATEMENT, clause)
+    if clause.relation is Relation.REASON:
+        return statement
+    text = RULES.apply_rewrites("result_states", remove_lead_in(clause.text))
+    command = rewrite_as_command(text, allows_past_tense=clause.relation is not None)
+    if command:
+        command = RULES.apply_rewrites("learner_perspective", command)
+        return statement if PATTERNS["description"].match(command) else Phrase(command, PhraseKind.COMMAND, clause)
+    if PATTERNS["statement"].search(text) or not 0 < len(text.split()) <= MAX_NOUN_PHRASE_WORD_COUNT:
+        return statement
+    return Phrase(RULES.apply_rewrites("learner_perspective", text), PhraseKind.NOUN, clause)
+
+
+def remove_lead_in(text: str) -> str:
+    """Remove openings such as "I need him to" and "could you make cards for"."""
+    text = RULES.apply_rewrites("assistant_actions", text)
+    words = text.split()
+    verb = find_action_verb(words)
+    if verb and verb not in WORD_CLASSES["request_verbs"]:
+        return text
+    if len(words) > 1 and is_adverb(words[0]):
+        return remove_lead_in(" ".join(words[1:]))
+    for match in PATTERNS["lead_in"].finditer(text):
+        remainder = remove_lead_in(text[match.end() :])
+        if find_action_verb(remainder.split()) and not PATTERNS["inanimate_subject"].match(text[: match.start()]):
+            return remainder
+    if match_request := PATTERNS["request"].match(text):
+        return remove_lead_in(text[match_request.end() :])
+    return text
+
+
+def rewrite_as_command(text: str, *, allows_past_tense: bool) -> str | None:
+    if match := PATTERNS["assistant_action"].match(text):
+        command = conjugate_imperative(match["action"], allows_past_tense=False)
+        return f"let {match['assistant']} {command}" if command else None
+    predicate = remove_subject(text)
+    if predicate is None and " " not in text and is_noun_item(text):
+        return None
+    predicate = PATTERNS["auxiliary"].sub("", predicate or text)
+    return rewrite_passive(predicate) or conjugate_imperative(predicate, allows_past_tense=allows_past_tense)
+
+
+def is_noun_item(word: str) -> bool:
+    """Return True for a single word that is a noun in a list, although it is also a verb: "shampoo", "swimming"."""
+    return get_noun_category(word) is not None or (word.endswith("ing") and word not in ACTION_VERBS)
+
+
+def remove_subject(text: str) -> str | None:
+    """Return the predicate of text, or None if text does not start with a reference to the learner."""
+    if match := PATTERNS["subject"].match(text):
+        return text[match.end() :]
+    match = PATTERNS["named_subject"].match(text)
+    if not match or match["name"] in FUNCTION_WORDS or find_action_verb(text.split()):
+        return None
+    is_common_noun = match["name"].islower() and ("NOUN" in get_lemmas(match["name"]) or find_exact_activity(text))
+    return None if is_common_noun and not PATTERNS["learner_reference"].search(text) else text[match.end() :]
+
+
+def conjugate_imperative(predicate: str, *, allows_past_tense: bool) -> str | None:
+    words = predicate.split()
+    if len(words) > 1 and is_adverb(words[0]):
+        words = [*words[1:], words[0]]
+    verb = find_action_verb(words)
+    if verb is None:
+        return None
+    is_past_tense = words[0].lower() != verb and not words[0].lower().endswith(("s", "ing"))
+    return None if is_past_tense and not allows_past_tense else " ".join([verb, *words[1:]])
+
+
+def rewrite_passive(text: str) -> str | None:
+    """Rewrite "the toys are picked up" and "teeth brushed" in the active voice."""
+    match = PATTERNS["passive"].match(text)
+    if not match or PATTERNS["statement"].search(match["object"]) or find_action_verb(match["object"].split()):
+        return None
+    participle = match["participle"].lower()
+    verb = get_lemmas(participle).get("VERB")
+    if verb not in ACTION_VERBS or (verb == participle and not match["auxiliary"] and verb != "put"):
+        return None
+    return f"{verb}{match['particle'] or ''} {match['object']}{match['complement'] or ''}"

@@ -1,0 +1,90 @@
+"""Stage 1: turn text as people type it into plain words and punctuation."""
+
+import re
+import unicodedata
+from functools import cache
+
+from apps.step_generation.pipeline.activities import load_activities
+from apps.step_generation.pipeline.vocabulary import NOUNS, PATTERNS, RULES, WORD_CLASSES, get_noun_category
+from apps.symbols.catalog import load_symbols
+from apps.symbols.english import split_words
+from apps.symbols.spelling import SpellingCorrector
+
+PUNCTUATION_REPLACEMENTS = str.maketrans({"\u2018": "'", "\u2019": "'", "\u2013": " - ", "\u2014": " - ", "\r": "\n"})
+BULLETS = "\u2022\u00b7\u2023"
+MIN_KNOWN_WORD_RATIO = 0.5
+
+
+@cache
+def get_spelling_corrector() -> SpellingCorrector:
+    texts = [*NOUNS, *(word for words in WORD_CLASSES.values() for word in words)]
+    texts += [text for symbol in load_symbols() for text in (symbol.label, *symbol.keywords)]
+    for activity in load_activities():
+        texts += [*activity.aliases, *(step.text for step in activity.steps)]
+    return SpellingCorrector(texts)
+
+
+def normalize_text(situation: str) -> str:
+    text = replace_symbols(situation)
+    text = RULES.apply_rewrites("shorthand", text.lower() if text.isupper() or text.istitle() else text)
+    text = re.sub(r"[^\W\d_]+(?:'\w+)?", lambda match: normalize_word(match[0]), replace_list_markers(text))
+    for name in ("separators", "fixed_pairs", "noise", "structure"):
+        text = RULES.apply_rewrites(name, text)
+    return resolve_dependent_pronouns(text)
+
+
+def replace_symbols(text: str) -> str:
+    """Replace typographic punctuation by ASCII, and arrows, bullets and emoji by commas."""
+    text = unicodedata.normalize("NFKC", text).translate(PUNCTUATION_REPLACEMENTS)
+    return "".join(", " if is_separator_symbol(character) else character for character in text)
+
+
+def is_separator_symbol(character: str) -> bool:
+    return character in BULLETS or (character > "\u2000" and unicodedata.category(character) in {"So", "Sm"})
+
+
+def replace_list_markers(text: str) -> str:
+    """Put each list item on its own line, and end the text before the first marker with a colon."""
+    markers = list(PATTERNS["list_marker"].finditer(text))
+    number_markers: list[re.Match[str]] = []
+    for match in PATTERNS["number_marker"].finditer(text):
+        # A quantity ("wait 2 minutes") is told from a marker by its value and its punctuation.
+        if int(match[1]) == len(number_markers) + 1 and all(match[2] == marker[2] for marker in number_markers):
+            number_markers.append(match)
+    if len(number_markers) > max(len(markers), 1):
+        markers = number_markers
+    for marker in reversed(markers):
+        separator = ": " if marker is markers[0] else "\n"
+        text = text[: marker.start()].rstrip(" \n.,:") + separator + text[marker.end() :]
+    return text.lstrip(": ")
+
+
+def normalize_word(word: str) -> str:
+    """Correct typos and lowercase vocabulary words. Other words, such as names, keep their case."""
+    corrector = get_spelling_corrector()
+    corrected_word = corrector.correct_word(word.lower())
+    return corrected_word if corrected_word in corrector.word_counts else word
+
+
+def resolve_dependent_pronouns(text: str) -> str:
+    """Make pronouns that refer to a pet explicit, since later stages read "his" and "him" as the learner."""
+    match = PATTERNS["dependent"].search(text)
+    if not match:
+        return text
+    remainder = PATTERNS["dependent_object"].sub(f"the {match[1]}", text[match.end() :])
+    if not PATTERNS["learner_reference"].search(text[: match.start()]):
+        remainder = re.sub(r"\b(?:his|her) (\w+)", replace_dependent_possessive, remainder)
+    return text[: match.end()] + remainder
+
+
+def replace_dependent_possessive(match: re.Match[str]) -> str:
+    is_owned_by_learner = (
+        get_noun_category(match[1]) in {"wearable", "task"} or match[1] in WORD_CLASSES["personal_nouns"]
+    )
+    return match[0] if is_owned_by_learner else f"its {match[1]}"
+
+
+def is_gibberish(text: str) -> bool:
+    words = [word for word in split_words(text) if word.isalpha()]
+    known_word_count = sum(map(get_spelling_corrector().is_known_word, words))
+    return not words or known_word_count < MIN_KNOWN_WORD_RATIO * len(words)

@@ -1,0 +1,56 @@
+"""Word classes and patterns from the data files, and the word tests that several stages share."""
+
+from collections.abc import Sequence
+
+from apps.step_generation.data_files import RuleFile, load_data_file
+from apps.symbols.english import extract_terms, get_lemmas
+
+RULES = RuleFile("patterns.toml")
+PATTERNS = RULES.patterns
+
+_data = load_data_file("vocabulary.toml")
+WORD_CLASSES: dict[str, frozenset[str]] = {name: frozenset(words.split()) for name, words in _data["words"].items()}
+ACTION_VERBS = WORD_CLASSES["action_verbs"]
+DETERMINERS = WORD_CLASSES["determiners"]
+OBJECT_PRONOUNS = WORD_CLASSES["object_pronouns"]
+PARTICLES = WORD_CLASSES["particles"]
+PREPOSITIONS = WORD_CLASSES["prepositions"]
+FUNCTION_WORDS = DETERMINERS | OBJECT_PRONOUNS | PARTICLES | PREPOSITIONS
+
+NOUN_TEMPLATES: dict[str, str] = {name: category["template"] for name, category in _data["nouns"].items()}
+NOUNS: dict[str, str] = {word: name for name, category in _data["nouns"].items() for word in category["words"].split()}
+NOUN_CATEGORIES = {extract_terms(word)[-1]: name for word, name in NOUNS.items()}
+
+
+def get_noun_category(noun_phrase: str) -> str | None:
+    terms = extract_terms(noun_phrase)
+    return NOUN_CATEGORIES.get(terms[-1]) if terms else None
+
+
+def is_adverb(word: str) -> bool:
+    return word.lower().endswith("ly") and get_lemmas(word).keys() == {"ADV"}
+
+
+def find_action_verb(words: Sequence[str]) -> str | None:
+    """Return the base form of words[0] if it starts an action, in any tense."""
+    if not words or PATTERNS["noun_phrase"].match(" ".join(words)):
+        return None
+    word = words[0].lower()
+    lemmas = get_lemmas(word)
+    verb = word if word in ACTION_VERBS else lemmas.get("VERB")
+    if verb is None or verb in ACTION_VERBS:
+        return verb
+    if verb in WORD_CLASSES["stative_verbs"]:
+        return None
+    next_word = words[1].lower() if len(words) > 1 else ""
+    has_object = next_word in DETERMINERS | OBJECT_PRONOUNS
+    is_phrasal_verb = word == verb and next_word in {"up", "down"} and verb not in NOUN_CATEGORIES
+    return verb if has_object or is_phrasal_verb or lemmas == {"VERB": word} else None
+
+
+def find_complement_index(words: Sequence[str], *, start: int) -> int:
+    """Return the index of the first particle or preposition from start, or len(words) if there is none."""
+    for index in range(start, len(words)):
+        if words[index] != "of" and (words[index] in PARTICLES or words[index] in PREPOSITIONS):
+            return index
+    return len(words)

@@ -1,0 +1,39 @@
+"""English word forms, shared by the symbol matcher and step generation."""
+
+import re
+import tomllib
+from functools import lru_cache
+from pathlib import Path
+
+from lemminflect import getAllLemmas
+
+WORD_CACHE_SIZE = 8192
+
+_data = tomllib.loads((Path(__file__).parent / "english.toml").read_text(encoding="utf-8"))
+STOP_WORDS = frozenset(_data["stop_words"].split())
+SYNONYMS: dict[str, str] = {
+    variant.strip(): canonical for canonical, variants in _data["synonyms"].items() for variant in variants.split(",")
+}
+SYNONYM_PATTERN = re.compile(rf"\b(?:{'|'.join(sorted(SYNONYMS, key=len, reverse=True))})\b")
+
+
+def split_words(text: str) -> list[str]:
+    """Return the lowercase words of text, without punctuation or possessive endings."""
+    return re.findall(r"[^\W_]+", re.sub(r"['\u2019]s\b", "", text.lower()))
+
+
+@lru_cache(maxsize=WORD_CACHE_SIZE)
+def get_lemmas(word: str) -> dict[str, str]:
+    """Map each part of speech that word can be (NOUN, VERB, ADJ, ADV, AUX) to its lemma."""
+    return {part_of_speech: lemmas[0] for part_of_speech, lemmas in getAllLemmas(word.lower()).items()}
+
+
+def get_lemma(word: str) -> str:
+    lemmas = get_lemmas(word)
+    return lemmas.get("VERB") or lemmas.get("NOUN") or word
+
+
+def extract_terms(text: str) -> list[str]:
+    """Return the content words of text as canonical lemmas: "his wellies are on" gives ["boot", "on"]."""
+    canonical_text = SYNONYM_PATTERN.sub(lambda match: SYNONYMS[match[0]], " ".join(split_words(text)))
+    return [get_lemma(word) for word in canonical_text.split() if word not in STOP_WORDS]
