@@ -70,7 +70,11 @@ def expand_action(action: Action, detail: Detail, actions: Sequence[Action], req
 def select_steps(catalog_steps: Sequence[Step], request: Request) -> list[Step]:
     """Return the catalog steps that the request does not exclude, in its wording."""
     excluded_terms = {term for exclusion in request.exclusions for term in exclusion.terms}
-    steps = [adapt_wording(step, request.text, excluded_terms=excluded_terms) for step in catalog_steps]
+    steps = [
+        step
+        for catalog_step in catalog_steps
+        for step in adapt_wording(catalog_step, request.text, excluded_terms=excluded_terms)
+    ]
     return [step for step in steps if not any(item.matches_catalog_step(step.text) for item in request.exclusions)]
 
 
