@@ -5,7 +5,7 @@ from typing import Any
 
 from django.contrib.postgres.aggregates import ArrayAgg
 from django.db.models import Count, F, Q, Sum
-from django.db.models.fields.json import KT
+from django.db.models.fields.json import KeyTextTransform
 from django.utils import timezone
 
 from apps.accounts.models import Caregiver
@@ -24,7 +24,14 @@ def list_progress_days(learner: Learner) -> list[dict[str, Any]]:
     rows = (
         learner.entries.filter(date__range=date_range, snapshot__isnull=False)
         .order_by(*ENTRY_ORDER)
-        .values_list("date", "id", KT("snapshot__content__title"), "done_count", "total_count", "reward_earned_at")
+        .values_list(
+            "date",
+            "id",
+            KeyTextTransform("title", "snapshot__content"),
+            "done_count",
+            "total_count",
+            "reward_earned_at",
+        )
     )
 
     routines_by_date: dict[date, list[dict[str, Any]]] = {day: [] for day in date_range.list_dates()}
