@@ -1,1 +1,1 @@
-pytest_plugins = ["test.fixtures"]
+pytest_plugins = ["test.fixtures", "test.schedule_fixtures"]

@@ -67,9 +67,9 @@ REDIS_URL = env.str("REDIS_URL", default="")
 CHANNEL_LAYERS: dict[str, Any] = {"default": {"BACKEND": "apps.realtime.channel_layer.SingleProcessChannelLayer"}}
 if REDIS_URL:
     CHANNEL_LAYERS["default"] = {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
-        # socket_timeout must exceed the 5 seconds for which the layer blocks on each read.
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15}]},
+        # Two connections a process. RedisChannelLayer exhausts its pool when many sockets close together.
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [REDIS_URL]},
     }
 
 AUTH_USER_MODEL = "accounts.Caregiver"

@@ -6,6 +6,7 @@ from enum import IntEnum
 from typing import Any
 from uuid import UUID
 
+from channels.consumer import get_handler_name
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 
@@ -14,8 +15,8 @@ from apps.core.errors import AccessRevokedError, NotAuthenticatedError
 from apps.realtime.subscribers import Subscriber, authenticate_subscriber, get_accessible_revision
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
-# Channel layers drop a group membership after 24 hours, which would silence a socket that still answers pings.
-MAX_CONNECTION_AGE_SECONDS = 12 * 60 * 60
+# Reconnecting renews the group memberships and rechecks access, in case a revocation was lost in a Redis outage.
+MAX_CONNECTION_AGE_SECONDS = 60 * 60
 ROOM_PREFIX = "learner:"
 
 
@@ -28,6 +29,11 @@ class CloseCode(IntEnum):
 
 
 class EventConsumer(AsyncJsonWebsocketConsumer):
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base method first waits for the one database thread, which would queue every event behind the
+        # queries of connecting sockets. database_sync_to_async already releases its connection.
+        await getattr(self, get_handler_name(message))(message)
+
     async def connect(self) -> None:
         self.subscriber: Subscriber | None = None
         self.subscribed_groups: set[str] = set()
