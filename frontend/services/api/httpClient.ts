@@ -1,0 +1,42 @@
+import { create as createAxios, isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+
+import { NETWORK_ERROR, UNEXPECTED_ERROR, isRequestError, type RequestError } from './errors';
+
+const DEFAULT_TIMEOUT_MS = 12_000;
+
+/** The request shape of the generated endpoints. */
+export interface ApiRequest extends Pick<AxiosRequestConfig, 'method' | 'timeout' | 'onUploadProgress'> {
+  url: string;
+  params?: Record<string, unknown>;
+  body?: unknown;
+}
+
+export type ApiResult = { data: unknown; error?: undefined } | { data?: undefined; error: RequestError };
+
+export function createHttpClient(apiUrl: string): AxiosInstance {
+  return createAxios({ baseURL: apiUrl, timeout: DEFAULT_TIMEOUT_MS });
+}
+
+export function getAuthorizationHeaders(token: string | null): Record<string, string> {
+  return token === null ? {} : { Authorization: `Bearer ${token}` };
+}
+
+export async function sendHttpRequest(
+  httpClient: AxiosInstance,
+  { body, ...config }: ApiRequest,
+  token: string | null,
+): Promise<ApiResult> {
+  try {
+    const response = await httpClient.request<unknown>({
+      ...config,
+      data: body,
+      headers: getAuthorizationHeaders(token),
+    });
+    return { data: response.data };
+  } catch (error) {
+    if (!isAxiosError<unknown>(error)) throw error;
+    if (!error.response) return { error: NETWORK_ERROR };
+    // A proxy or a captive portal answers with its own body.
+    return { error: isRequestError(error.response.data) ? error.response.data : UNEXPECTED_ERROR };
+  }
+}

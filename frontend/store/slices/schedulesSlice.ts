@@ -1,0 +1,68 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+
+import type { LearnerSettings, Sync, SyncEntry } from '@/services/api/generated';
+import { mergeCompletions } from '@/services/sync/completionQueue';
+
+import { completionsAnswered, learnerCacheCleared, localDataCleared, scheduleSynced } from '../actions';
+
+export interface CachedSchedule {
+  cursor: string;
+  learner: LearnerSettings;
+  /** The last date that `entries` covers. */
+  windowEnd: string;
+  entries: SyncEntry[];
+}
+
+export interface SchedulesState {
+  byLearnerId: Record<string, CachedSchedule>;
+}
+
+const initialState: SchedulesState = { byLearnerId: {} };
+
+// A response can predate an upload that was answered first, so cached completions are merged, not replaced.
+function applySync(cachedEntries: SyncEntry[], sync: Sync): SyncEntry[] {
+  const cachedEntryById = new Map(cachedEntries.map((entry) => [entry.id, entry]));
+  const entryById = new Map(sync.is_full ? [] : cachedEntryById);
+  for (const entryId of sync.removed_entry_ids) entryById.delete(entryId);
+  for (const entry of sync.entries) {
+    const cachedCompletions = cachedEntryById.get(entry.id)?.completions ?? [];
+    entryById.set(entry.id, { ...entry, completions: mergeCompletions(cachedCompletions, entry.completions) });
+  }
+  return [...entryById.values()];
+}
+
+function isUnchanged(cached: CachedSchedule, sync: Sync): boolean {
+  const changeCount = sync.entries.length + sync.removed_entry_ids.length;
+  return (
+    !sync.is_full && changeCount === 0 && cached.cursor === sync.cursor && shallowEqual(cached.learner, sync.learner)
+  );
+}
+
+export const schedulesSlice = createSlice({
+  name: 'schedules',
+  initialState,
+  reducers: {},
+  extraReducers: (builder) =>
+    builder
+      .addCase(scheduleSynced, (state, { payload: sync }) => {
+        const cached = state.byLearnerId[sync.learner.id];
+        if (cached && isUnchanged(cached, sync)) return;
+        state.byLearnerId[sync.learner.id] = {
+          cursor: sync.cursor,
+          learner: sync.learner,
+          windowEnd: sync.window_end,
+          entries: applySync(cached?.entries ?? [], sync),
+        };
+      })
+      .addCase(completionsAnswered, (state, { payload: { accepted } }) => {
+        for (const entry of Object.values(state.byLearnerId).flatMap(({ entries }) => entries)) {
+          const completions = accepted.filter(({ scheduled_id }) => scheduled_id === entry.id);
+          if (completions.length > 0) entry.completions = mergeCompletions(entry.completions, completions);
+        }
+      })
+      .addCase(learnerCacheCleared, (state, { payload }) => {
+        delete state.byLearnerId[payload.learnerId];
+      })
+      .addCase(localDataCleared, () => initialState),
+});

@@ -1,0 +1,82 @@
+import type { RequestError } from '@/services/api/errors';
+import { api, type DeviceSession, type Session } from '@/services/api/generated';
+
+import { deviceLinked, localDataCleared, signedIn, temporarySessionEnded } from '../actions';
+import { selectOwnerId } from '../selectors';
+import { completionQueueDiscarded } from '../slices/completionQueueSlice';
+import { temporaryTokenReceived } from '../slices/credentialsSlice';
+import { learnerModeLocked, temporarySessionStarted } from '../slices/sessionSlice';
+import type { AppThunk } from '../types';
+import { deleteUnusedPhotos } from './photos';
+
+/** Runs once, after the stored state is read. */
+export function restoreSession(): AppThunk {
+  return (dispatch, getState) => {
+    const { linkedLearnerId } = getState().session;
+    // The iOS keychain survives a reinstall and the session slice does not, so it serves as the installation marker.
+    if (selectOwnerId(getState()) === null) dispatch(localDataCleared());
+    if (linkedLearnerId !== null) dispatch(learnerModeLocked(linkedLearnerId));
+    dispatch(deleteUnusedPhotos());
+  };
+}
+
+export function startAccountSession(session: Session): AppThunk {
+  return (dispatch, getState) => {
+    if (selectOwnerId(getState()) !== session.account.id) dispatch(localDataCleared());
+    dispatch(signedIn(session));
+  };
+}
+
+export function startDeviceSession(deviceSession: DeviceSession): AppThunk {
+  return (dispatch) => {
+    dispatch(localDataCleared());
+    dispatch(deviceLinked(deviceSession));
+  };
+}
+
+/** Removes the account or device link from this phone, with its unsent checks. */
+export function clearSession(): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(completionQueueDiscarded({ ownerId: selectOwnerId(getState()) }));
+    dispatch(localDataCleared());
+  };
+}
+
+/** Revokes the token if the server is reachable, and signs out locally either way. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(api.endpoints.signOut.initiate());
+    dispatch(clearSession());
+  };
+}
+
+export function endTemporarySession(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { temporaryToken } = getState().credentials;
+    if (temporaryToken === null) return;
+    await dispatch(api.endpoints.signOut.initiate());
+    if (getState().credentials.temporaryToken === temporaryToken) dispatch(temporarySessionEnded());
+  };
+}
+
+const NOT_A_MEMBER_ERROR: RequestError = {
+  code: 'access_revoked',
+  message: 'This account isn’t one of this learner’s members. Sign in with one that is.',
+  fields: {},
+  reason: null,
+};
+
+/** Starts a temporary session. Rejects with a RequestError unless the account is a member for `learnerId`. */
+export function signInAsMember(session: Session, learnerId: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(temporaryTokenReceived(session.token));
+    const { error } = await dispatch(
+      api.endpoints.listMembers.initiate({ id: learnerId }, { subscribe: false, forceRefetch: true }),
+    );
+    if (error) {
+      await dispatch(endTemporarySession());
+      throw Object.assign(new Error(), error.code === 'access_revoked' ? NOT_A_MEMBER_ERROR : error);
+    }
+    dispatch(temporarySessionStarted(session.account));
+  };
+}
