@@ -1,0 +1,1 @@
+export { LearnerListScreen as default } from '@/components/features/learners/LearnerListScreen';

@@ -1,0 +1,1 @@
+export { ClaimLinkScreen as default } from '@/components/features/device-link/ClaimLinkScreen';

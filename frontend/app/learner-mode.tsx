@@ -1,0 +1,1 @@
+export { LearnerModeScreen as default } from '@/components/features/learner-mode/LearnerModeScreen';

@@ -1,0 +1,1 @@
+export { LearnerTabs as default } from '@/components/features/learners/LearnerTabs';

@@ -1,0 +1,1 @@
+export { LearnerNavigator as default } from '@/components/features/learners/LearnerNavigator';

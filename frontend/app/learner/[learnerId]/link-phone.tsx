@@ -1,0 +1,1 @@
+export { LinkPhoneScreen as default } from '@/components/features/device-link/LinkPhoneScreen';

@@ -1,0 +1,1 @@
+export { ReuseScreen as default } from '@/components/features/schedule/ReuseScreen';

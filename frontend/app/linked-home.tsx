@@ -1,0 +1,1 @@
+export { LinkedHomeScreen as default } from '@/components/features/device-link/LinkedHomeScreen';

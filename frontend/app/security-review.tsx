@@ -1,0 +1,1 @@
+export { SecurityReviewScreen as default } from '@/components/features/auth/SecurityReviewScreen';

@@ -1,0 +1,46 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { useColors } from '@/hooks/useColors';
+import { useAppSelector } from '@/store/hooks';
+import { selectAppMode } from '@/store/selectors';
+
+import { useSyncTriggers } from './useSyncTriggers';
+
+/** Mounts only the routes of the current mode. When the mode changes, `index` redirects to its first screen. */
+export function RootNavigator(): ReactNode {
+  const mode = useAppSelector(selectAppMode);
+  const { background } = useColors();
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  useSyncTriggers();
+
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="index" options={{ animation: 'none' }} />
+        <Stack.Protected guard={mode === 'learner'}>
+          <Stack.Screen name="learner-mode" options={{ animation: 'fade', gestureEnabled: false }} />
+        </Stack.Protected>
+        <Stack.Protected guard={mode === 'signedOut'}>
+          <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={mode === 'securityReview'}>
+          <Stack.Screen name="security-review" />
+        </Stack.Protected>
+        <Stack.Protected guard={mode === 'linkedReadOnly'}>
+          <Stack.Screen name="linked-home" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={mode === 'caregiver'}>
+          <Stack.Screen name="(account)" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={mode === 'caregiver' || mode === 'linkedEditing'}>
+          <Stack.Screen name="learner/[learnerId]" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,5 @@
+import { Text } from '@/components/ui/Text';
+
+export function ClaimLinkScreen() {
+  return <Text>ClaimLinkScreen placeholder</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from '@/components/ui/Text';
+
+export function LearnerListScreen() {
+  return <Text>LearnerListScreen placeholder</Text>;
+}

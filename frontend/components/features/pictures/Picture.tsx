@@ -1,0 +1,51 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SymbolImage } from '@/components/ui/SymbolImage';
+import { FALLBACK_SYMBOL_ID, isActionSymbol } from '@/utils/symbols';
+
+import { usePhotoUri } from './usePhotoUri';
+
+/** The picture fields of a card or a reward. */
+export interface PictureSource {
+  symbol_id: string | null;
+  image_id: string | null;
+}
+
+function SymbolPicture({ symbolId }: { symbolId: string }): ReactNode {
+  // Action symbols have a margin inside their viewBox; object symbols do not.
+  return (
+    <View style={styles.centered}>
+      <SymbolImage symbolId={symbolId} size={isActionSymbol(symbolId) ? '88%' : '70%'} />
+    </View>
+  );
+}
+
+function PhotoPicture({ imageId, fallback }: { imageId: string; fallback: ReactNode }): ReactNode {
+  const uri = usePhotoUri(imageId);
+  const [hasFailed, setHasFailed] = useState(false);
+  if (uri === null || hasFailed) return fallback;
+  return (
+    <Image
+      testID="photo"
+      accessibilityLabel=""
+      source={{ uri }}
+      cachePolicy="memory"
+      contentFit="cover"
+      onError={() => setHasFailed(true)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+/** Fills its parent with the photo, or with the symbol while there is no usable photo. */
+export function Picture({ source }: { source: PictureSource }): ReactNode {
+  const symbol = <SymbolPicture symbolId={source.symbol_id ?? FALLBACK_SYMBOL_ID} />;
+  if (source.image_id === null) return symbol;
+  return <PhotoPicture key={source.image_id} imageId={source.image_id} fallback={symbol} />;
+}
+
+const styles = StyleSheet.create({
+  centered: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
+});

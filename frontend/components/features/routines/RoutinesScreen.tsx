@@ -1,0 +1,5 @@
+import { Text } from '@/components/ui/Text';
+
+export function RoutinesScreen() {
+  return <Text>RoutinesScreen placeholder</Text>;
+}
