@@ -1,0 +1,56 @@
+import { expect, type Page } from '@playwright/test';
+
+import { PASSWORD, PIN, type ApiClient } from './ApiClient';
+
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+/** Ends on the learner list. */
+export async function signIn(page: Page, { email }: Pick<ApiClient, 'email'>, password = PASSWORD): Promise<void> {
+  await page.goto('/sign-in');
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await pressButton(page, 'Sign in');
+  await page.waitForURL('/learners');
+}
+
+/** Signs in and ends on the learner's Today tab. */
+export async function openLearnerHome(page: Page, caregiver: ApiClient, learnerId: string): Promise<void> {
+  await signIn(page, caregiver);
+  await page.waitForFunction(() => localStorage.getItem('pictostep.session')?.includes('email'));
+  await page.goto(`/learner/${learnerId}/today`);
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+}
+
+export async function openLearnerMode(page: Page, caregiver: ApiClient, learnerId: string): Promise<void> {
+  await openLearnerHome(page, caregiver, learnerId);
+  await pressButton(page, 'Start learner mode');
+  await page.waitForURL('/learner-mode');
+}
+
+export async function expectCard(page: Page, text: string): Promise<void> {
+  await expect(page.getByRole('heading', { name: text, exact: true })).toBeVisible();
+}
+
+/** Presses Done on the card with `text`, repeating the press while the double-tap guard ignores it. */
+export async function completeCard(page: Page, text: string): Promise<void> {
+  const sentence = page.getByRole('heading', { name: text, exact: true });
+  await expect(sentence).toBeVisible();
+  await expect(async () => {
+    if (await sentence.isVisible()) await pressButton(page, 'Done');
+    await expect(sentence).toBeHidden({ timeout: 300 });
+  }).toPass({ intervals: [100], timeout: 15_000 });
+}
+
+/** Holds the lock until the PIN pad opens. */
+export async function openPinPad(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Caregiver lock' }).hover();
+  await page.mouse.down();
+  await expect(page.getByRole('button', { name: 'Forgot the code? Sign in' })).toBeVisible();
+  await page.mouse.up();
+}
+
+export async function enterPin(page: Page, pin = PIN): Promise<void> {
+  for (const digit of pin) await pressButton(page, digit);
+}

@@ -1,0 +1,35 @@
+/** A WebSocket that stays connecting until the test plays the server's part. */
+export class FakeWebSocket {
+  static instances: FakeWebSocket[] = [];
+  sentFrames: unknown[] = [];
+  isClosed = false;
+  onopen: (() => void) | null = null;
+  onmessage: ((event: { data: string }) => void) | null = null;
+  onclose: (() => void) | null = null;
+
+  constructor(readonly url: string) {
+    FakeWebSocket.instances.push(this);
+  }
+
+  static getLatest() {
+    return FakeWebSocket.instances.at(-1)!;
+  }
+
+  send(data: string) {
+    this.sentFrames.push(JSON.parse(data));
+  }
+
+  close() {
+    this.isClosed = true;
+    this.onclose?.();
+  }
+
+  receiveFrame(frame: object) {
+    this.onmessage?.({ data: JSON.stringify(frame) });
+  }
+
+  acceptConnection() {
+    this.onopen?.();
+    this.receiveFrame({ type: 'authenticated' });
+  }
+}
