@@ -3,7 +3,7 @@ import { useController, type Control, type FieldPathByValue, type FieldValues } 
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues> extends Omit<
+export interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   TextFieldProps,
   'value' | 'onChangeText' | 'ref'
 > {
