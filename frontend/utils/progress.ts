@@ -32,7 +32,10 @@ export function getEntryProgress(
 const UNTIMED_SORT_KEY = '99:99';
 
 /** Returns a date's entries in the day's order: timed ones by time, then untimed ones as they were added. */
-export function getEntriesOnDate(entries: readonly SyncEntry[], date: string): SyncEntry[] {
+export function getEntriesOnDate<Entry extends Pick<SyncEntry, 'date' | 'start_time' | 'created_at'>>(
+  entries: readonly Entry[],
+  date: string,
+): Entry[] {
   return entries
     .filter((entry) => entry.date === date)
     .sort(

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, sizes } from '@/constants/layout';
+import { createStyleHook } from '@/hooks/useColors';
+
+import { formatRepeatDays, REPEAT_PRESETS } from './scheduleText';
+import { DAYS_PER_WEEK, WEEKDAYS } from './weekdays';
+
+interface RepeatPickerProps {
+  repeatDays: number[];
+  onChange: (repeatDays: number[]) => void;
+}
+
+export function RepeatPicker({ repeatDays, onChange }: RepeatPickerProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <SectionTitle>Repeat every week on</SectionTitle>
+      <View style={styles.weekdays}>
+        {WEEKDAYS.map(({ isoWeekday, name, initial }) => {
+          const isSelected = repeatDays.includes(isoWeekday);
+          const otherDays = repeatDays.filter((day) => day !== isoWeekday);
+          return (
+            <Touchable
+              key={isoWeekday}
+              role="checkbox"
+              aria-label={name}
+              aria-checked={isSelected}
+              onPress={() => onChange(isSelected ? otherDays : [...otherDays, isoWeekday])}
+              style={[styles.circle, isSelected && styles.selectedCircle]}
+            >
+              <Text variant="row" color={isSelected ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.5}>
+                {initial}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      <ChipGroup>
+        {REPEAT_PRESETS.map((preset) => {
+          const isSelected = preset.label === formatRepeatDays(repeatDays);
+          return (
+            <Chip
+              key={preset.label}
+              label={preset.label}
+              variant={isSelected ? 'selected' : 'outlined'}
+              onPress={() => onChange(isSelected ? [] : preset.repeatDays)}
+            />
+          );
+        })}
+      </ChipGroup>
+    </>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  // On a narrow phone the row extends into the side padding, so that each target keeps its size.
+  weekdays: {
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * sizes.touchTarget,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  circle: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.background,
+    backgroundColor: colors.surface,
+  },
+  selectedCircle: { backgroundColor: colors.accent },
+}));
