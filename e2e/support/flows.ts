@@ -54,3 +54,17 @@ export async function openPinPad(page: Page): Promise<void> {
 export async function enterPin(page: Page, pin = PIN): Promise<void> {
   for (const digit of pin) await pressButton(page, digit);
 }
+
+/** Enters a pairing code on a signed-out phone and ends in Learner mode. */
+export async function enterLinkCode(page: Page, code: string): Promise<void> {
+  await page.getByLabel('Link code', { exact: true }).fill(code);
+  await pressButton(page, 'Link this phone');
+  await page.waitForURL('/learner-mode');
+}
+
+/** Links a signed-out phone with a code that `caregiver` issues through the API. Ends in Learner mode. */
+export async function linkPhone(page: Page, caregiver: ApiClient, learnerId: string): Promise<void> {
+  const { code } = await caregiver.sendRequest<{ code: string }>('POST', '/links', { learner_id: learnerId });
+  await page.goto('/learner-phone');
+  await enterLinkCode(page, code);
+}

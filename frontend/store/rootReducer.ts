@@ -9,6 +9,7 @@ import { completionQueueSlice, type CompletionQueueState } from './slices/comple
 import { credentialsSlice, type CredentialsState } from './slices/credentialsSlice';
 import { formDraftsSlice, type FormDraftsState } from './slices/formDraftsSlice';
 import { learnerActivitySlice, type LearnerActivityState } from './slices/learnerActivitySlice';
+import { notificationsSlice, type NotificationsState } from './slices/notificationsSlice';
 import { offlineSlice, type OfflineState } from './slices/offlineSlice';
 import { pinLockoutSlice, type PinLockoutState } from './slices/pinLockoutSlice';
 import { preferencesSlice, type PreferencesState } from './slices/preferencesSlice';
@@ -25,6 +26,7 @@ export interface RootState {
   pinLockout: PinLockoutState;
   formDrafts: FormDraftsState;
   offline: OfflineState;
+  notifications: NotificationsState;
   preferences: PreferencesState;
 }
 
@@ -39,6 +41,7 @@ export function createRootReducer(secureStorage: SecureStorage): Reducer<RootSta
     pinLockout: persistSlice(pinLockoutSlice, AsyncStorage),
     formDrafts: persistSlice(formDraftsSlice, AsyncStorage),
     offline: persistSlice(offlineSlice, AsyncStorage),
+    notifications: persistSlice(notificationsSlice, AsyncStorage),
     preferences: persistSlice(preferencesSlice, AsyncStorage),
   });
 }

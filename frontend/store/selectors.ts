@@ -34,6 +34,10 @@ export function selectIsOffline({ offline }: RootState): boolean {
   return offline.isOffline;
 }
 
+export function selectAreAlertsOn({ preferences, notifications }: RootState): boolean {
+  return preferences.areAlertsEnabled === true && notifications.permission === 'granted';
+}
+
 export const selectQueuedCompletions = createSelector(
   [(state: RootState) => state.completionQueue.items, selectOwnerId],
   (items, ownerId) => items.filter((item) => item.ownerId === ownerId),

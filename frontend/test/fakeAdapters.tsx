@@ -31,7 +31,11 @@ export function createFakeAdapters() {
       showNotification: jest.fn(async () => undefined),
       addTapListener: jest.fn(() => jest.fn()),
     },
-    dialogs: { requestConfirmation: jest.fn(async () => true), shareText: jest.fn(async () => undefined) },
+    dialogs: {
+      requestConfirmation: jest.fn(async () => true),
+      shareText: jest.fn(async () => undefined),
+      openSystemSettings: jest.fn(async () => undefined),
+    },
     DateTimePicker: FakeDateTimePicker,
   } satisfies DeviceAdapters;
 }

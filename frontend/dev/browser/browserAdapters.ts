@@ -1,7 +1,6 @@
 import type { DeviceAdapters, Dialogs, NotificationPermission, Notifications, Speech } from '@/services/device/types';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserImageFiles } from './browserImageFiles';
 
@@ -51,6 +50,8 @@ const dialogs: Dialogs = {
     window.alert(message);
     return Promise.resolve();
   },
+
+  openSystemSettings: () => Promise.resolve(window.alert('On a phone, this opens the system settings.')),
 };
 
 export function createBrowserAdapters(): DeviceAdapters {

@@ -1,4 +1,4 @@
-import { Alert, Share } from 'react-native';
+import { Alert, Linking, Share } from 'react-native';
 
 import type { Dialogs } from './types';
 
@@ -19,4 +19,6 @@ export const nativeDialogs: Dialogs = {
   async shareText(message) {
     await Share.share({ message });
   },
+
+  openSystemSettings: () => Linking.openSettings(),
 };

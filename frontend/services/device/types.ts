@@ -52,6 +52,8 @@ export interface Confirmation {
 export interface Dialogs {
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
   shareText: (message: string) => Promise<void>;
+  /** Opens the app's page in the system settings, where a denied permission can be granted. */
+  openSystemSettings: () => Promise<void>;
 }
 
 /** The picker is open while it is mounted. Values are `YYYY-MM-DD` or `HH:MM`, by `mode`. */

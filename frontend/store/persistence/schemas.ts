@@ -74,6 +74,7 @@ export const storedSchemas = {
   pinLockout: z.object({ failedAttemptCount: z.number(), remainingLockoutMs: z.number() }),
   formDrafts: z.object({ valuesByKey: z.record(z.string(), z.unknown()) }),
   offline: z.object({ responses: z.array(z.object({ requestKey: z.string(), json: z.string() })) }),
+  notifications: z.object({ handledIds: stringArray }),
   preferences: z.object({ areAlertsEnabled: z.nullable(z.boolean()) }),
 };
 

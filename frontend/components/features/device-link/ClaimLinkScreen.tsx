@@ -1,5 +1,43 @@
-import { Text } from '@/components/ui/Text';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
 
-export function ClaimLinkScreen() {
-  return <Text>ClaimLinkScreen placeholder</Text>;
+import { AccessCodeForm } from '@/components/features/access-codes/AccessCodeForm';
+import { LINK_CODE_LENGTH } from '@/components/features/access-codes/accessCodes';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { NumberedSteps } from '@/components/ui/NumberedSteps';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Text } from '@/components/ui/Text';
+import { useClaimLinkMutation } from '@/services/api/generated';
+import { useAppDispatch } from '@/store/hooks';
+import { startDeviceSession } from '@/store/thunks/session';
+
+const STEPS = ['Open Pictostep on the caregiver’s phone.', 'Choose the learner.', 'Tap “Link learner phone”.'];
+
+export function ClaimLinkScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const [claimLink] = useClaimLinkMutation();
+  const [deviceId] = useState(() => randomUUID());
+
+  async function linkPhone(code: string): Promise<void> {
+    dispatch(startDeviceSession(await claimLink({ claimLinkRequest: { code, device_id: deviceId } }).unwrap()));
+  }
+
+  return (
+    <ScrollScreen header={<ScreenHeader />}>
+      <Text role="heading" variant="title">
+        Learner phone
+      </Text>
+      <Text color="textSecondary">This phone will show one learner’s cards. It doesn’t need an account.</Text>
+      <AccessCodeForm
+        label="Link code"
+        codeLength={LINK_CODE_LENGTH}
+        submitLabel="Link this phone"
+        expiredHint="Check each character, or get a new code on the caregiver’s phone. A code works once, for 10 minutes."
+        onSubmit={linkPhone}
+      />
+      <SectionTitle>Where to find the code</SectionTitle>
+      <NumberedSteps steps={STEPS} />
+    </ScrollScreen>
+  );
 }

@@ -1,0 +1,27 @@
+export const INVITE_CODE_LENGTH = 6;
+export const LINK_CODE_LENGTH = 8;
+
+export function splitCode(code: string): [string, string] {
+  return [code.slice(0, code.length / 2), code.slice(code.length / 2)];
+}
+
+/** `formatCode('ACD346')` returns "ACD-346". */
+export function formatCode(code: string): string {
+  return splitCode(code).join('-');
+}
+
+/** Ignores case, full-width forms, spaces and punctuation. */
+export function normalizeCode(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, '');
+}
+
+/** Returns the code in a pasted message, or null. The last match wins, since an invitation names the learner first. */
+export function findCodeInMessage(text: string, codeLength: number): string | null {
+  const isMessage = normalizeCode(text).length > 2 * codeLength;
+  const groupPattern = `[A-Z0-9]{${codeLength / 2}}`;
+  const matches = isMessage ? text.match(new RegExp(`\\b${groupPattern}-?${groupPattern}\\b`, 'g')) : null;
+  return matches?.at(-1) ?? null;
+}

@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useListNotificationsQuery } from '@/services/api/generated';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectAreAlertsOn } from '@/store/selectors';
+import { deliverNotifications, refreshNotificationPermission, registerPushToken } from '@/store/thunks/notifications';
+
+/** Raises the account's pending notifications while it is mounted. Until then the server keeps them. */
+export function AlertDelivery(): null {
+  const dispatch = useAppDispatch();
+  const areAlertsOn = useAppSelector(selectAreAlertsOn);
+  const { data: notifications } = useListNotificationsQuery(undefined, { refetchOnMountOrArgChange: true });
+
+  // The permission can change in the system settings while the app is in the background.
+  useEffect(() => {
+    void dispatch(refreshNotificationPermission());
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') void dispatch(refreshNotificationPermission());
+    });
+    return () => subscription.remove();
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (areAlertsOn) void dispatch(registerPushToken());
+  }, [dispatch, areAlertsOn]);
+
+  useEffect(() => {
+    if (notifications?.length) void dispatch(deliverNotifications(notifications));
+  }, [dispatch, notifications]);
+
+  return null;
+}
