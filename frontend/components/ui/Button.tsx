@@ -13,14 +13,19 @@ const variantColors = {
   primary: { background: 'accent', content: 'onAccent' },
   success: { background: 'success', content: 'onSuccess' },
   secondary: { background: 'surface', content: 'text' },
+  tinted: { background: 'accentTint', content: 'accent' },
   plain: { background: null, content: 'accent' },
 } satisfies Record<string, { background: ColorName | null; content: ColorName }>;
 
 export interface ButtonProps {
   label: string;
+  /** Distinguishes buttons that share a label; it must contain `label`. */
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: keyof typeof variantColors;
   icon?: IconName;
+  /** For actions inside a list item. */
+  isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -28,29 +33,37 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   icon,
+  isCompact = false,
   isLoading = false,
   isDisabled = false,
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { background, content } = variantColors[variant];
+  const textVariant = background ? 'button' : 'row';
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, background && { minHeight: sizes.button, backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        background && { minHeight: sizes.button, backgroundColor: colors[background] },
+        isCompact && styles.compact,
+        style,
+      ]}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[content]} />
       ) : (
         icon && <Icon name={icon} color={content} />
       )}
-      <Text variant={background ? 'button' : 'row'} color={content} isCentered style={styles.label}>
+      <Text variant={isCompact ? 'label' : textVariant} color={content} isCentered style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -68,5 +81,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
     borderRadius: radius.button,
   },
+  compact: { minHeight: sizes.touchTarget, gap: 6, paddingHorizontal: spacing.gap },
   label: { flexShrink: 1 },
 });
