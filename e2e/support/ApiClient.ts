@@ -93,6 +93,16 @@ export class ApiClient {
       : routine;
   }
 
+  async addCard(routineId: string, text: string, symbolId: string): Promise<void> {
+    const { version, title, reward, cards } = await this.sendRequest<Routine>('GET', `/routines/${routineId}`);
+    await this.sendRequest('PUT', `/routines/${routineId}`, {
+      expected_version: version,
+      title,
+      reward,
+      cards: [...cards, { id: randomUUID(), text, symbol_id: symbolId }],
+    });
+  }
+
   /** Creates a routine and schedules it, for today unless `schedule` names a date. */
   async scheduleRoutine(
     learnerId: string,

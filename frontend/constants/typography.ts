@@ -14,6 +14,7 @@ export const typography = {
   button: { fontFamily: 'Inter_700Bold', fontSize: 18, lineHeight: 24 },
   row: { fontFamily: 'Inter_600SemiBold', fontSize: 17, lineHeight: 22 },
   rowLight: { fontFamily: 'Inter_500Medium', fontSize: 17, lineHeight: 22 },
+  rowCompact: { fontFamily: 'Inter_500Medium', fontSize: 15, lineHeight: 20 },
   body: { fontFamily: 'Inter_400Regular', fontSize: 17, lineHeight: 24 },
   label: { fontFamily: 'Inter_600SemiBold', fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: 'Inter_500Medium', fontSize: 13, lineHeight: 18 },

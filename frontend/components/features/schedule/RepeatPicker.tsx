@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -10,7 +9,8 @@ import { radius, sizes } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useColors';
 
 import { formatRepeatDays, REPEAT_PRESETS } from './scheduleText';
-import { DAYS_PER_WEEK, WEEKDAYS } from './weekdays';
+import { WEEKDAYS } from './weekdays';
+import { WeekRow } from './WeekRow';
 
 interface RepeatPickerProps {
   repeatDays: number[];
@@ -22,7 +22,7 @@ export function RepeatPicker({ repeatDays, onChange }: RepeatPickerProps): React
   return (
     <>
       <SectionTitle>Repeat every week on</SectionTitle>
-      <View style={styles.weekdays}>
+      <WeekRow>
         {WEEKDAYS.map(({ isoWeekday, name, initial }) => {
           const isSelected = repeatDays.includes(isoWeekday);
           const otherDays = repeatDays.filter((day) => day !== isoWeekday);
@@ -41,7 +41,7 @@ export function RepeatPicker({ repeatDays, onChange }: RepeatPickerProps): React
             </Touchable>
           );
         })}
-      </View>
+      </WeekRow>
       <ChipGroup>
         {REPEAT_PRESETS.map((preset) => {
           const isSelected = preset.label === formatRepeatDays(repeatDays);
@@ -60,14 +60,6 @@ export function RepeatPicker({ repeatDays, onChange }: RepeatPickerProps): React
 }
 
 const useStyles = createStyleHook((colors) => ({
-  // On a narrow phone the row extends into the side padding, so that each target keeps its size.
-  weekdays: {
-    width: '100%',
-    minWidth: DAYS_PER_WEEK * sizes.touchTarget,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-  },
   circle: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 
 import { useLearner } from '@/components/features/learners/useLearner';
@@ -7,15 +6,15 @@ import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useAction } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
-import { useCreateScheduleEntryMutation, type ScheduleEntry } from '@/services/api/generated';
+import type { ScheduleEntry } from '@/services/api/generated';
 import { formatRelativeDate } from '@/utils/dates';
 
 import { RepeatPicker } from './RepeatPicker';
 import { formatInlineDate } from './scheduleText';
 import { StartTimeRow } from './StartTimeRow';
 import { TimeZoneNote } from './TimeZoneNote';
+import { useScheduleAction } from './useScheduleAction';
 
 interface ScheduleSheetProps {
   /** The routine's title. */
@@ -37,19 +36,13 @@ export function ScheduleSheet({
 }: ScheduleSheetProps): ReactNode {
   const { today } = useLearner();
   const { DateTimePicker } = useAdapters();
-  const [createEntry] = useCreateScheduleEntryMutation();
-  const [entryId] = useState(() => randomUUID());
+  const submission = useScheduleAction(onScheduled);
   const [pickedDate, setPickedDate] = useState(initialDate ?? today);
   const [startTime, setStartTime] = useState(initialStartTime);
   const [repeatDays, setRepeatDays] = useState<number[]>([]);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // initialDate can be in the past, and midnight can pass while the sheet is open.
   const date = pickedDate < today ? today : pickedDate;
-
-  const submission = useAction(async () => {
-    const createScheduleEntryRequest = { id: entryId, ...source, date, start_time: startTime, repeat_days: repeatDays };
-    onScheduled(await createEntry({ createScheduleEntryRequest }).unwrap());
-  });
 
   function confirmDate(confirmedDate: string): void {
     setIsPickerOpen(false);
@@ -67,7 +60,7 @@ export function ScheduleSheet({
             label={`Schedule ${repeatDays.length > 0 ? 'from' : 'for'} ${formatInlineDate(date, today)}`}
             icon="calendar"
             isLoading={submission.isRunning}
-            onPress={submission.runAction}
+            onPress={() => submission.runAction({ ...source, date, start_time: startTime, repeat_days: repeatDays })}
           />
         </>
       }

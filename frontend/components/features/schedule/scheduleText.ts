@@ -1,4 +1,4 @@
-import { formatDate, formatRelativeDate, formatTime } from '@/utils/dates';
+import { formatDate, formatRelativeDate, formatTime, getZonedDate, getZonedTime } from '@/utils/dates';
 
 import { WEEKDAYS } from './weekdays';
 
@@ -34,4 +34,11 @@ export function formatScheduleSummary(schedule: { start_time: string | null; rep
 export function formatInlineDate(date: string, today: string): string {
   const relativeDate = formatRelativeDate(date, today);
   return relativeDate === formatDate(date) ? relativeDate : relativeDate.toLowerCase();
+}
+
+/** Formats a check's time in `timeZone`, with its date when that is not `entryDate`. */
+export function formatCheckTime(checkedAt: string, entryDate: string, timeZone: string): string {
+  const date = getZonedDate(checkedAt, timeZone);
+  const time = formatTime(getZonedTime(checkedAt, timeZone));
+  return date === entryDate ? time : `${formatDate(date, 'MMM d')}, ${time}`;
 }

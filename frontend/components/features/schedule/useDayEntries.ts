@@ -29,7 +29,7 @@ export function useDayEntries(date: string): { entries: DayEntry[] | undefined; 
     () => mergeDayEntries(date, listedEntries, localSchedule),
     [date, listedEntries, localSchedule],
   );
-  // The cache lacks entries that wait for review, so it must not hide a server error.
-  const hasServerError = !listedEntries && query.error !== undefined && query.error.code !== 'network_error';
-  return { entries: hasServerError ? undefined : entries, query };
+  // The cache lacks entries that wait for review, so it neither hides a server error nor proves a loading day empty.
+  const isCacheSufficient = query.error ? query.error.code === 'network_error' : entries?.length !== 0;
+  return { entries: listedEntries || isCacheSufficient ? entries : undefined, query };
 }

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CardChecklist } from '@/components/features/schedule/CardChecklist';
+import { isApprovedEntry } from '@/components/features/schedule/dayEntries';
+import { EntryHeading } from '@/components/features/schedule/EntryHeading';
+import { RewardBadge } from '@/components/features/schedule/RewardBadge';
+import { useDayEntries } from '@/components/features/schedule/useDayEntries';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Surface } from '@/components/ui/Surface';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing } from '@/constants/layout';
+import { getErrorMessage } from '@/services/api/errors';
+import type { ProgressRoutine } from '@/services/api/generated';
+
+import { sumProgress } from './progressTotals';
+
+function RoutineChecks({ date, entryId }: { date: string; entryId: string }): ReactNode {
+  const { entries, query } = useDayEntries(date);
+  const entry = entries?.filter(isApprovedEntry).find(({ id }) => id === entryId);
+  if (!entry && !query.error) return <Skeleton rowCount={1} />;
+  return (
+    <View style={styles.checks}>
+      {entry ? (
+        <CardChecklist entry={entry} />
+      ) : (
+        <Notice
+          tone="error"
+          message={getErrorMessage(query.error)}
+          actions={[{ label: 'Try again', onPress: query.refetch }]}
+        />
+      )}
+    </View>
+  );
+}
+
+interface ProgressRoutineCardProps {
+  date: string;
+  routine: ProgressRoutine;
+  isExpanded: boolean;
+  onToggle: () => void;
+}
+
+export function ProgressRoutineCard({ date, routine, isExpanded, onToggle }: ProgressRoutineCardProps): ReactNode {
+  const { doneCount, totalCount, percent } = sumProgress([routine]);
+  const rewardStatus = routine.is_reward_earned ? ', reward earned' : '';
+  return (
+    <Surface style={styles.card}>
+      <Touchable
+        aria-label={`${routine.title}, ${doneCount} of ${totalCount} done, ${percent}%${rewardStatus}`}
+        aria-expanded={isExpanded}
+        onPress={() => onToggle()}
+        style={styles.heading}
+      >
+        <EntryHeading
+          title={routine.title}
+          caption={`${percent}% done`}
+          badge={routine.is_reward_earned && <RewardBadge />}
+          trailing={
+            <>
+              <Text variant="row">{`${doneCount}/${totalCount}`}</Text>
+              <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textSecondary" />
+            </>
+          }
+        />
+      </Touchable>
+      {isExpanded && <RoutineChecks date={date} entryId={routine.entry_id} />}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  heading: { paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
+  checks: { marginTop: -spacing.tiny, paddingHorizontal: spacing.card, paddingBottom: 14 },
+});
