@@ -33,14 +33,18 @@ export async function expectCard(page: Page, text: string): Promise<void> {
   await expect(page.getByRole('heading', { name: text, exact: true })).toBeVisible();
 }
 
-/** Presses Done on the card with `text`, repeating the press while the double-tap guard ignores it. */
-export async function completeCard(page: Page, text: string): Promise<void> {
-  const sentence = page.getByRole('heading', { name: text, exact: true });
-  await expect(sentence).toBeVisible();
+/** Repeats the press while Learner mode's double-tap guard ignores it. */
+async function pressUntilHidden(page: Page, buttonName: string, headingText: string): Promise<void> {
+  const heading = page.getByRole('heading', { name: headingText, exact: true });
+  await expect(heading).toBeVisible();
   await expect(async () => {
-    if (await sentence.isVisible()) await pressButton(page, 'Done');
-    await expect(sentence).toBeHidden({ timeout: 300 });
+    if (await heading.isVisible()) await pressButton(page, buttonName);
+    await expect(heading).toBeHidden({ timeout: 300 });
   }).toPass({ intervals: [100], timeout: 15_000 });
+}
+
+export async function completeCard(page: Page, text: string): Promise<void> {
+  await pressUntilHidden(page, 'Done', text);
 }
 
 /** Holds the lock until the PIN pad opens. */
@@ -64,7 +68,15 @@ export async function enterLinkCode(page: Page, code: string): Promise<void> {
 
 /** Links a signed-out phone with a code that `caregiver` issues through the API. Ends in Learner mode. */
 export async function linkPhone(page: Page, caregiver: ApiClient, learnerId: string): Promise<void> {
-  const { code } = await caregiver.sendRequest<{ code: string }>('POST', '/links', { learner_id: learnerId });
   await page.goto('/learner-phone');
-  await enterLinkCode(page, code);
+  await enterLinkCode(page, await caregiver.createLinkCode(learnerId));
+}
+
+export async function dismissReward(page: Page): Promise<void> {
+  await pressUntilHidden(page, 'Next', 'All done!');
+}
+
+/** Returns the invite code or pairing code on the screen. */
+export async function readAccessCode(page: Page): Promise<string> {
+  return (await page.getByRole('img', { name: /^(Invite|Link) code:/ }).textContent())!;
 }

@@ -23,6 +23,11 @@ export function isRequestError(value: unknown): value is RequestError {
   return typeof value === 'object' && value !== null && 'code' in value && 'message' in value && 'fields' in value;
 }
 
+/** Returns a RequestError that can be thrown. */
+export function toThrowable(error: RequestError): Error & RequestError {
+  return Object.assign(new Error(), error);
+}
+
 /** Narrows a caught value or an RTK Query error. */
 export function toRequestError(error: unknown): RequestError {
   return isRequestError(error) ? error : UNEXPECTED_ERROR;

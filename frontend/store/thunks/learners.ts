@@ -1,3 +1,4 @@
+import { NETWORK_ERROR, toThrowable } from '@/services/api/errors';
 import { api } from '@/services/api/generated';
 import { hashPin } from '@/utils/pin';
 
@@ -22,6 +23,15 @@ export function openLearner(learnerId: string): AppThunk {
       dispatch(learnerCacheCleared({ learnerId: evictedId, isAccessRevoked: false }));
     }
     void dispatch(requestScheduleSync(learnerId));
+  };
+}
+
+/** Rejects when the PIN hash is not on this phone and cannot be downloaded: the lock could not be opened offline. */
+export function ensurePinHash(learnerId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const hasPinHash = (): boolean => learnerId in getState().credentials.pinHashByLearnerId;
+    if (!hasPinHash()) await dispatch(requestScheduleSync(learnerId));
+    if (!hasPinHash()) throw toThrowable(NETWORK_ERROR);
   };
 }
 

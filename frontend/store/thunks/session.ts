@@ -1,11 +1,11 @@
-import type { RequestError } from '@/services/api/errors';
+import { toThrowable, type RequestError } from '@/services/api/errors';
 import { api, type DeviceSession, type Session } from '@/services/api/generated';
 
 import { deviceLinked, localDataCleared, signedIn, temporarySessionEnded } from '../actions';
 import { selectOwnerId } from '../selectors';
 import { completionQueueDiscarded } from '../slices/completionQueueSlice';
 import { temporaryTokenReceived } from '../slices/credentialsSlice';
-import { learnerModeLocked, temporarySessionStarted } from '../slices/sessionSlice';
+import { learnerModeLocked, learnerModeUnlocked, temporarySessionStarted } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
 import { deleteUnusedPhotos } from './photos';
 
@@ -75,8 +75,24 @@ export function signInAsMember(session: Session, learnerId: string): AppThunk<Pr
     );
     if (error) {
       await dispatch(endTemporarySession());
-      throw Object.assign(new Error(), error.code === 'access_revoked' ? NOT_A_MEMBER_ERROR : error);
+      throw toThrowable(error.code === 'access_revoked' ? NOT_A_MEMBER_ERROR : error);
     }
     dispatch(temporarySessionStarted(session.account));
+  };
+}
+
+/**
+ * Leaves Learner mode after `signInAsMember`. A linked phone keeps the temporary session. A shared phone
+ * continues as the member who signed in, so that one member never gets into another's account.
+ */
+export function unlockAsMember(session: Session): AppThunk<Promise<void>> {
+  return async (dispatch, getState, services) => {
+    if (getState().session.linkedLearnerId === null) {
+      dispatch(temporarySessionEnded());
+      await services.syncEngine?.flushCompletionQueue();
+      await dispatch(api.endpoints.signOut.initiate());
+      dispatch(startAccountSession(session));
+    }
+    dispatch(learnerModeUnlocked());
   };
 }

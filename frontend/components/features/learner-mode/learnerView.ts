@@ -1,0 +1,107 @@
+import type { Completion, SyncEntry } from '@/services/api/generated';
+import type { LearnerActivityState } from '@/store/slices/learnerActivitySlice';
+import { getZonedDate, getZonedDateTime, shiftDate } from '@/utils/dates';
+import { compareCheckTimes, getEntriesOnDate } from '@/utils/progress';
+
+import { getRoutineState, type RoutineState } from './routineState';
+
+const IDLE_TIMEOUT_MS = 30 * 60_000;
+const OVERDUE_AFTER_MS = 3 * 60 * 60_000;
+
+export type LearnerView = {
+  /** Today's routines, in order. */
+  dayRoutines: RoutineState[];
+} & (
+  | { kind: 'card'; routine: RoutineState }
+  | { kind: 'reward'; routine: FinishedRoutine; nextEntryId: string | undefined }
+  | { kind: 'waiting'; routine: RoutineState; startTime: string }
+  | { kind: 'allDone' }
+  | { kind: 'empty' | 'outsideCache' }
+);
+
+type FinishedRoutine = RoutineState & { finishingCompletion: Completion };
+
+interface Clock {
+  now: number;
+  timeZone: string;
+}
+
+export interface LearnerViewInput extends Clock, LearnerActivityState {
+  entries: readonly SyncEntry[];
+  windowEnd: string;
+}
+
+function isFinished(routine: RoutineState): routine is FinishedRoutine {
+  return routine.finishingCompletion !== null;
+}
+
+function isRecentlyActive({ lastActivityAt }: RoutineState, { now }: Clock): boolean {
+  return now - lastActivityAt < IDLE_TIMEOUT_MS;
+}
+
+/** Wall-clock milliseconds since the start time: negative before it, and -Infinity for an untimed routine. */
+function getMsSinceStartTime({ entry }: RoutineState, { now, timeZone }: Clock): number {
+  if (entry.start_time === null) return -Infinity;
+  return Date.parse(`${getZonedDateTime(now, timeZone)}Z`) - Date.parse(`${entry.date}T${entry.start_time}Z`);
+}
+
+function hasStartTimeCome(routine: RoutineState, clock: Clock): boolean {
+  return getMsSinceStartTime(routine, clock) >= 0;
+}
+
+function isDue(routine: RoutineState, clock: Clock): boolean {
+  return routine.entry.start_time === null || routine.lastActivityAt > 0 || hasStartTimeCome(routine, clock);
+}
+
+/** An unfinished morning must not block bedtime. */
+function isSuperseded(routine: RoutineState, dayRoutines: RoutineState[], clock: Clock): boolean {
+  const elapsedMs = getMsSinceStartTime(routine, clock);
+  return (
+    elapsedMs > OVERDUE_AFTER_MS &&
+    dayRoutines.some((other) => hasStartTimeCome(other, clock) && getMsSinceStartTime(other, clock) < elapsedMs)
+  );
+}
+
+function hasBecomeDueSince(routine: RoutineState, instant: number, clock: Clock): boolean {
+  if (!isDue(routine, clock)) return false;
+  if (Math.max(routine.lastActivityAt, Date.parse(routine.entry.created_at)) > instant) return true;
+  return hasStartTimeCome(routine, clock) && !hasStartTimeCome(routine, { ...clock, now: instant });
+}
+
+function findOpenReward(routines: RoutineState[], input: LearnerViewInput): FinishedRoutine | undefined {
+  const lastFinished = routines
+    .filter(isFinished)
+    .sort((first, second) => compareCheckTimes(first.finishingCompletion, second.finishingCompletion))
+    .at(-1);
+  if (!lastFinished || input.dismissedRewardIds.includes(lastFinished.finishingCompletion.id)) return undefined;
+
+  const finishedAt = Date.parse(lastFinished.finishingCompletion.checked_at);
+  const isReplaced = routines.some((routine) => !isFinished(routine) && hasBecomeDueSince(routine, finishedAt, input));
+  return isReplaced ? undefined : lastFinished;
+}
+
+/** Decides what Learner mode shows. */
+export function getLearnerView(input: LearnerViewInput): LearnerView {
+  const today = getZonedDate(input.now, input.timeZone);
+  const getRoutinesOn = (date: string): RoutineState[] =>
+    getEntriesOnDate(input.entries, date).map((entry) => getRoutineState(entry, input.manualStarts));
+  const dayRoutines = getRoutinesOn(today);
+  const overnightRoutines = getRoutinesOn(shiftDate(today, -1)).filter((routine) => isRecentlyActive(routine, input));
+  const routines = [...overnightRoutines, ...dayRoutines];
+
+  const [inProgress] = routines
+    .filter((routine) => !isFinished(routine) && isRecentlyActive(routine, input))
+    .sort((first, second) => second.lastActivityAt - first.lastActivityAt);
+  const remaining = dayRoutines.filter((routine) => !isFinished(routine) && !isSuperseded(routine, dayRoutines, input));
+  const current = inProgress ?? remaining.find((routine) => isDue(routine, input));
+  const [upcoming] = remaining;
+
+  const rewarded = findOpenReward(routines, input);
+  if (rewarded) return { kind: 'reward', routine: rewarded, nextEntryId: (current ?? upcoming)?.entry.id, dayRoutines };
+  if (current) return { kind: 'card', routine: current, dayRoutines };
+  if (upcoming?.entry.start_time) {
+    return { kind: 'waiting', routine: upcoming, startTime: upcoming.entry.start_time, dayRoutines };
+  }
+  if (dayRoutines.length > 0) return { kind: 'allDone', dayRoutines };
+  return { kind: today > input.windowEnd ? 'outsideCache' : 'empty', dayRoutines };
+}

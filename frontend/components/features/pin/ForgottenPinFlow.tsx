@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+
+import { CredentialsSignIn } from '@/components/features/auth/CredentialsSignIn';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/hooks/useAction';
+import type { Session } from '@/services/api/generated';
+import { useAppDispatch } from '@/store/hooks';
+import { signInAsMember, unlockAsMember } from '@/store/thunks/session';
+
+import { SetPinFlow } from './SetPinFlow';
+
+interface ForgottenPinFlowProps {
+  learnerId: string;
+  onClose: () => void;
+}
+
+/** Unlocks Learner mode with a member's fresh sign-in, and offers a new PIN first. */
+export function ForgottenPinFlow({ learnerId, onClose }: ForgottenPinFlowProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const [memberSession, setMemberSession] = useState<Session | null>(null);
+  const unlocking = useAction((session: Session) => dispatch(unlockAsMember(session)));
+
+  async function verifyMembership(session: Session): Promise<void> {
+    await dispatch(signInAsMember(session, learnerId));
+    setMemberSession(session);
+  }
+
+  if (memberSession) {
+    const unlockPhone = (): Promise<void> => unlocking.runAction(memberSession);
+    return (
+      <SetPinFlow
+        learnerId={learnerId}
+        isReplacement
+        footer={
+          <Button label="Keep the old code" variant="plain" isLoading={unlocking.isRunning} onPress={unlockPhone} />
+        }
+        onSaved={unlockPhone}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <ScrollScreen header={<ScreenHeader dismissal="close" onDismiss={onClose} />}>
+      <Text role="heading" variant="heading">
+        Forgot the code?
+      </Text>
+      <Text color="textSecondary">Sign in as one of this learner’s caregivers. Then you can choose a new code.</Text>
+      <CredentialsSignIn onSignedIn={verifyMembership} />
+    </ScrollScreen>
+  );
+}
