@@ -3,6 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { getDate, NOON_TIME_ZONE } from './timeZone';
 import type {
   CreateScheduleEntryRequest,
+  IssuedCode,
   Learner,
   Routine,
   ScheduleEntry,
@@ -65,6 +66,26 @@ export class ApiClient {
       .update(salt + PIN)
       .digest('hex');
     return this.sendRequest('PATCH', `/learners/${id}`, { pin_hash: ['sha256', salt, digest].join('$') });
+  }
+
+  /** Returns a new account that has joined by this caregiver's invite. */
+  async addCoCaregiver(learnerId: string, displayName = 'Ms. Rivera'): Promise<ApiClient> {
+    const { code } = await this.sendRequest<IssuedCode>('POST', '/invites', { learner_id: learnerId });
+    const coCaregiver = await new ApiClient(this.apiUrl).signUp(displayName);
+    await coCaregiver.sendRequest('POST', '/invites/join', { code });
+    return coCaregiver;
+  }
+
+  async createLinkCode(learnerId: string): Promise<string> {
+    return (await this.sendRequest<IssuedCode>('POST', '/links', { learner_id: learnerId })).code;
+  }
+
+  /** Links a device that has no browser context. */
+  async linkDevice(learnerId: string): Promise<void> {
+    await this.sendRequest('POST', '/links/claim', {
+      code: await this.createLinkCode(learnerId),
+      device_id: randomUUID(),
+    });
   }
 
   async createRoutine(learnerId: string, options: RoutineOptions = {}): Promise<Routine> {

@@ -47,6 +47,12 @@ export function selectCachedSchedule(state: RootState, learnerId: string): Cache
   return state.schedules.byLearnerId[learnerId];
 }
 
+/** The schedule of the learner that this phone is paired with; undefined once it is unlinked. */
+export function selectLinkedSchedule(state: RootState): CachedSchedule | undefined {
+  const { linkedLearnerId } = state.session;
+  return linkedLearnerId === null ? undefined : selectCachedSchedule(state, linkedLearnerId);
+}
+
 /** The cached entries, overlaid with the completions that wait for upload. */
 export const selectLocalEntries = createSelector(
   [selectCachedSchedule, selectQueuedCompletions],

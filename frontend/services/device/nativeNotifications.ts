@@ -49,10 +49,16 @@ export function createNativeNotifications(): Notifications {
     },
 
     addTapListener(listener) {
-      const subscription = ExpoNotifications.addNotificationResponseReceivedListener(({ notification }) => {
+      function handleResponse({ notification }: ExpoNotifications.NotificationResponse): void {
+        ExpoNotifications.clearLastNotificationResponse();
         const learnerId = notification.request.content.data?.learnerId;
         if (typeof learnerId === 'string') listener(learnerId);
-      });
+      }
+
+      // A tap that launches the app precedes every listener.
+      const launchResponse = ExpoNotifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
       return () => subscription.remove();
     },
   };

@@ -4,6 +4,9 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { AlertDelivery } from '@/components/features/alerts/AlertDelivery';
+import { AlertTapHandler } from '@/components/features/alerts/AlertTapHandler';
+import { LinkedPhoneLock } from '@/components/features/device-link/LinkedPhoneLock';
 import { useColors } from '@/hooks/useColors';
 import { useAppSelector } from '@/store/hooks';
 import { selectAppMode } from '@/store/selectors';
@@ -20,27 +23,31 @@ export function RootNavigator(): ReactNode {
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="index" options={{ animation: 'none' }} />
-        <Stack.Protected guard={mode === 'learner'}>
-          <Stack.Screen name="learner-mode" options={{ animation: 'fade', gestureEnabled: false }} />
-        </Stack.Protected>
-        <Stack.Protected guard={mode === 'signedOut'}>
-          <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
-        </Stack.Protected>
-        <Stack.Protected guard={mode === 'securityReview'}>
-          <Stack.Screen name="security-review" />
-        </Stack.Protected>
-        <Stack.Protected guard={mode === 'linkedReadOnly'}>
-          <Stack.Screen name="linked-home" options={{ animation: 'fade' }} />
-        </Stack.Protected>
-        <Stack.Protected guard={mode === 'caregiver'}>
-          <Stack.Screen name="(account)" options={{ animation: 'fade' }} />
-        </Stack.Protected>
-        <Stack.Protected guard={mode === 'caregiver' || mode === 'linkedEditing'}>
-          <Stack.Screen name="learner/[learnerId]" />
-        </Stack.Protected>
-      </Stack>
+      <LinkedPhoneLock>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="index" options={{ animation: 'none' }} />
+          <Stack.Protected guard={mode === 'learner'}>
+            <Stack.Screen name="learner-mode" options={{ animation: 'fade', gestureEnabled: false }} />
+          </Stack.Protected>
+          <Stack.Protected guard={mode === 'signedOut'}>
+            <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
+          </Stack.Protected>
+          <Stack.Protected guard={mode === 'securityReview'}>
+            <Stack.Screen name="security-review" />
+          </Stack.Protected>
+          <Stack.Protected guard={mode === 'linkedReadOnly'}>
+            <Stack.Screen name="linked-home" options={{ animation: 'fade' }} />
+          </Stack.Protected>
+          <Stack.Protected guard={mode === 'caregiver'}>
+            <Stack.Screen name="(account)" options={{ animation: 'fade' }} />
+          </Stack.Protected>
+          <Stack.Protected guard={mode === 'caregiver' || mode === 'linkedEditing'}>
+            <Stack.Screen name="learner/[learnerId]" />
+          </Stack.Protected>
+        </Stack>
+      </LinkedPhoneLock>
+      {mode === 'caregiver' && <AlertDelivery />}
+      <AlertTapHandler />
     </ThemeProvider>
   );
 }

@@ -3,11 +3,9 @@ import { useState, type ReactNode } from 'react';
 
 import { AccessCodeForm } from '@/components/features/access-codes/AccessCodeForm';
 import { LINK_CODE_LENGTH } from '@/components/features/access-codes/accessCodes';
-import { ScrollScreen } from '@/components/layout/ScrollScreen';
-import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { AuthScreen } from '@/components/features/auth/AuthScreen';
 import { NumberedSteps } from '@/components/ui/NumberedSteps';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { Text } from '@/components/ui/Text';
 import { useClaimLinkMutation } from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
 import { startDeviceSession } from '@/store/thunks/session';
@@ -24,11 +22,10 @@ export function ClaimLinkScreen(): ReactNode {
   }
 
   return (
-    <ScrollScreen header={<ScreenHeader />}>
-      <Text role="heading" variant="title">
-        Learner phone
-      </Text>
-      <Text color="textSecondary">This phone will show one learner’s cards. It doesn’t need an account.</Text>
+    <AuthScreen
+      title="Learner phone"
+      description="This phone will show one learner’s cards. It doesn’t need an account."
+    >
       <AccessCodeForm
         label="Link code"
         codeLength={LINK_CODE_LENGTH}
@@ -38,6 +35,6 @@ export function ClaimLinkScreen(): ReactNode {
       />
       <SectionTitle>Where to find the code</SectionTitle>
       <NumberedSteps steps={STEPS} />
-    </ScrollScreen>
+    </AuthScreen>
   );
 }

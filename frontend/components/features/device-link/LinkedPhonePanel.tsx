@@ -1,0 +1,69 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { AlertsOffer } from '@/components/features/alerts/AlertsOffer';
+import { useLearner } from '@/components/features/learners/useLearner';
+import { ErrorNotice } from '@/components/features/requests/ErrorNotice';
+import { OfflineNotice } from '@/components/features/requests/OfflineNotice';
+import { VoiceNotice } from '@/components/features/settings/VoiceNotice';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/layout';
+import { useAppSelector } from '@/store/hooks';
+import { selectAppMode } from '@/store/selectors';
+
+import { LinkedPhonePicture } from './LinkedPhonePicture';
+import { useSyncStatus } from './useSyncStatus';
+import { useUnlinkPhone } from './useUnlinkPhone';
+
+const TITLE = 'Linked';
+
+export function LinkedPhonePanel({ onReplace }: { onReplace: () => void }): ReactNode {
+  const { learner } = useLearner();
+  const isOnLinkedPhone = useAppSelector(selectAppMode) === 'linkedEditing';
+  const syncStatus = useSyncStatus();
+  const unlinking = useUnlinkPhone();
+
+  // The panel can replace the code without any action on this phone.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(TITLE), []);
+
+  return (
+    <>
+      <OfflineNotice />
+      <View style={styles.summary}>
+        <LinkedPhonePicture avatar={learner.avatar} />
+        <Text role="heading" variant="heading">
+          {TITLE}
+        </Text>
+        <Text color="textSecondary" isCentered style={styles.message}>
+          {`Routines you approve appear on ${isOnLinkedPhone ? 'this' : `${learner.nickname}’s`} phone by themselves.`}
+        </Text>
+      </View>
+      <VoiceNotice />
+      <AlertsOffer />
+      <RowGroup>
+        <Row
+          icon="sync"
+          label="Last synced"
+          value={syncStatus?.ageText}
+          description={syncStatus?.isStale ? 'Open Pictostep on that phone and check that it’s online.' : undefined}
+        />
+        <Row icon="swap-horizontal" label="Link a different phone" onPress={onReplace} />
+        <Row
+          icon="unlink"
+          label="Unlink phone"
+          isDestructive
+          isDisabled={unlinking.isRunning}
+          onPress={unlinking.runAction}
+        />
+      </RowGroup>
+      <ErrorNotice error={unlinking.error} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: spacing.small, paddingVertical: spacing.screen },
+  message: { maxWidth: 280 },
+});
