@@ -8,6 +8,7 @@ from apps.step_generation.pipeline.imperatives import parse_clauses
 from apps.step_generation.pipeline.negation import split_exclusions
 from apps.step_generation.pipeline.normalization import is_gibberish, normalize_text
 from apps.step_generation.pipeline.ordering import order_actions
+from apps.step_generation.pipeline.pictures import refine_pictures
 from apps.step_generation.pipeline.planning import plan_steps
 from apps.step_generation.pipeline.segmentation import split_clauses
 from apps.step_generation.pipeline.suggestion import find_next_step
@@ -35,7 +36,7 @@ class CatalogStepMaker:
         request = parse_situation(situation)
         if is_gibberish(request.text):
             raise StepGenerationError(FailureReason.REFUSED)
-        return validate_steps(plan_steps(request))
+        return validate_steps(refine_pictures(plan_steps(request)))
 
     def suggest_step(self, *, situation: str, existing_texts: Sequence[str]) -> Step:
         return validate_step(find_next_step(parse_situation(situation), existing_texts))

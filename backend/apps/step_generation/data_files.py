@@ -21,16 +21,19 @@ def collapse_spaces(text: str) -> str:
     return re.sub(" +", " ", text).strip()
 
 
-class RuleFile:
-    """The named regular expressions and rewrite lists of one data file."""
+class RuleSet:
+    """The named regular expressions and rewrite lists of the data files that match path_pattern."""
 
-    def __init__(self, path: str) -> None:
-        data = load_data_file(path)
-        self.fragments: dict[str, str] = data["fragments"]
-        self.patterns = {name: self.compile_pattern(source) for name, source in data["patterns"].items()}
+    def __init__(self, path_pattern: str) -> None:
+        tables: dict[str, dict[str, Any]] = {"fragments": {}, "patterns": {}, "rewrites": {}}
+        for path in DATA_DIRECTORY.glob(path_pattern):
+            for name, table in load_data_file(path).items():
+                tables[name] |= table
+        self.fragments: dict[str, str] = tables["fragments"]
+        self.patterns = {name: self.compile_pattern(source) for name, source in tables["patterns"].items()}
         self.rewrites: dict[str, list[tuple[re.Pattern[str], str]]] = {
             name: [(self.compile_pattern(source), replacement) for source, replacement in rules]
-            for name, rules in data["rewrites"].items()
+            for name, rules in tables["rewrites"].items()
         }
 
     def compile_pattern(self, source: str) -> re.Pattern[str]:

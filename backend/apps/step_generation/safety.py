@@ -1,9 +1,9 @@
 """Refuses texts that ask for abuse, dangerous ingestion, self-harm or another hazard."""
 
-from apps.step_generation.data_files import RuleFile
+from apps.step_generation.data_files import RuleSet
 from apps.step_generation.step_maker import FailureReason, StepGenerationError
 
-HARM_RULES = RuleFile("harm.toml")
+HARM_RULES = RuleSet("harm.toml")
 
 
 def is_harmful(text: str) -> bool:

@@ -11,6 +11,7 @@ WORD_CACHE_SIZE = 8192
 
 _data = tomllib.loads((Path(__file__).parent / "english.toml").read_text(encoding="utf-8"))
 STOP_WORDS = frozenset(_data["stop_words"].split())
+INVARIANT_WORDS = frozenset(_data["invariant_words"].split())
 SYNONYMS: dict[str, str] = {
     variant.strip(): canonical for canonical, variants in _data["synonyms"].items() for variant in variants.split(",")
 }
@@ -29,8 +30,13 @@ def get_lemmas(word: str) -> dict[str, str]:
 
 
 def get_lemma(word: str) -> str:
+    if word in INVARIANT_WORDS:
+        return word
     lemmas = get_lemmas(word)
-    return lemmas.get("VERB") or lemmas.get("NOUN") or word
+    if not lemmas:
+        return re.sub(r"(?<=\w\w[^su])s$", "", word)
+    parts_of_speech = ("NOUN", "VERB") if word.endswith("s") else ("VERB", "NOUN")
+    return next((lemmas[name] for name in parts_of_speech if name in lemmas), word)
 
 
 def extract_terms(text: str) -> list[str]:

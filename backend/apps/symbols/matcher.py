@@ -13,16 +13,18 @@ OPPOSITE_TERMS = {"on": "off", "off": "on", "up": "down", "down": "up", "open": 
 # These refine a match but are too general to make one.
 GENERAL_TERMS = frozenset(
     {"on", "off", "up", "down", "out", "away", "back", "over", "under", "around", "time", "one", "two", "no"}
-    | {"get", "put", "take", "go", "do", "have", "make", "use", "let", "give", "turn", "pick"}
+    | {"get", "put", "take", "go", "do", "have", "make", "use", "let", "give", "turn", "pick", "add"}
+    | {"new", "old", "again", "half", "together", "something", "everything"}
 )
 GENERAL_TERM_WEIGHT = 1.0
 VERB_FACTOR = 0.7
 KEYWORD_FACTOR = 0.9
 OPPOSITE_FACTOR = 0.4
 ACTION_FACTOR = 1.15
-HOMONYM_FACTOR = 0.7
 INCIDENTAL_FACTOR = 0.3
 MIN_AUTOMATIC_SCORE = 2.8
+# Generic pictures for a text that matches no symbol, by its opening words.
+FALLBACK_SYMBOL_IDS = {"put on": "get-dressed", "go to": "walk-outside", "play with": "teddy-bear"}
 MIN_PREFIX_LENGTH = 2
 MAX_COMPLETION_COUNT = 8
 COMPLETION_FACTOR = 0.8
@@ -45,22 +47,24 @@ def index_symbol(symbol: Symbol) -> IndexedSymbol:
 
 def calculate_depiction_factor(symbol: IndexedSymbol, terms: list[str], *, has_verb: bool) -> float:
     """Favor a picture of the whole action. Penalize one that shares only an incidental word: "bait the hook"."""
-    shared_terms = symbol.all_terms.intersection(terms) - GENERAL_TERMS
-    if not symbol.is_action:
-        is_homonym_of_verb = has_verb and shared_terms == {terms[0]} and len(set(terms) - GENERAL_TERMS) > 1
-        return HOMONYM_FACTOR if is_homonym_of_verb else 1
     if symbol.all_terms.issuperset(terms):
-        return ACTION_FACTOR
+        return ACTION_FACTOR if symbol.is_action else 1
+    specific_terms = set(terms) - GENERAL_TERMS
+    shared_terms = specific_terms & symbol.all_terms
     has_keyword_phrase = any(len(keyword) > 1 and keyword.issubset(terms) for keyword in symbol.keyword_terms)
-    has_keyword_verb = frozenset(terms[:1]) in symbol.keyword_terms
-    is_incidental = len(shared_terms) == 1 and shared_terms.isdisjoint(symbol.label_terms)
-    is_whole_topic = shared_terms == set(terms) - GENERAL_TERMS
-    return INCIDENTAL_FACTOR if is_incidental and not (has_keyword_phrase or has_keyword_verb or is_whole_topic) else 1
+    if len(shared_terms) > 1 or shared_terms == specific_terms or has_keyword_phrase:
+        return 1
+    if has_verb and terms[0] in shared_terms:
+        # A symbol stands for a verb with any object only if the bare verb is one of its keywords.
+        return 1 if shared_terms in symbol.keyword_terms else INCIDENTAL_FACTOR
+    return INCIDENTAL_FACTOR if symbol.is_action and shared_terms.isdisjoint(symbol.label_terms) else 1
 
 
 class SymbolIndex:
     def __init__(self, symbols: tuple[Symbol, ...]) -> None:
         self.corrector = SpellingCorrector(text for symbol in symbols for text in (symbol.label, *symbol.keywords))
+        # Never read as the start of a longer word: "off" is not "officer".
+        self.complete_words = STOP_WORDS.union(GENERAL_TERMS, *(split_words(symbol.label) for symbol in symbols))
         symbols_by_term = defaultdict(list)
         for symbol in map(index_symbol, symbols):
             for term in symbol.all_terms:
@@ -73,8 +77,8 @@ class SymbolIndex:
         }
 
     def find_completions(self, word: str) -> list[str]:
-        """Return the most frequent catalog words that start with word, unless it is a catalog word itself."""
-        if len(word) < MIN_PREFIX_LENGTH or word in STOP_WORDS or set(extract_terms(word)) <= self.weights.keys():
+        """Return the most frequent catalog words that start with word."""
+        if len(word) < MIN_PREFIX_LENGTH or word in self.complete_words:
             return []
         completions = [candidate for candidate in self.corrector.words if candidate.startswith(word)]
         return sorted(completions, key=lambda candidate: -self.corrector.word_counts[candidate])[:MAX_COMPLETION_COUNT]
@@ -140,5 +144,6 @@ def rank_symbols(text: str, *, limit: int) -> list[str]:
 
 def choose_symbol(text: str) -> str:
     """Return the best symbol for a finished text, or the neutral fallback instead of a weak, misleading match."""
-    scores = {FALLBACK_SYMBOL_ID: MIN_AUTOMATIC_SCORE} | get_symbol_index().score_symbols(text)
+    fallback_symbol_id = FALLBACK_SYMBOL_IDS.get(" ".join(split_words(text)[:2]), FALLBACK_SYMBOL_ID)
+    scores = {fallback_symbol_id: MIN_AUTOMATIC_SCORE} | get_symbol_index().score_symbols(text)
     return max(scores, key=lambda symbol_id: scores[symbol_id])

@@ -14,6 +14,7 @@ from apps.symbols.english import STOP_WORDS, SYNONYMS, get_lemmas, split_words
 # pyspellchecker assigns this count to words that its corpus lacks, such as "shool" and "bruch".
 UNATTESTED_WORD_COUNT = 50
 MIN_CORRECTED_LENGTH = 3
+MIN_LENGTH_FOR_TWO_EDITS = 6
 MIN_LENGTH_FOR_ANY_EDIT = 7
 KEYBOARD_ROWS = "qwertyuiop asdfghjkl zxcvbnm"
 
@@ -30,7 +31,7 @@ def is_real_word(word: str) -> bool:
 
 def get_phonetic_key(word: str) -> str:
     """Return word without inner vowels and repeated letters, with similar consonants merged."""
-    consonants = re.sub(r"(?<!^)[aeiouy]+(?=.)|e$", "", word).translate(str.maketrans("ckz", "sss"))
+    consonants = re.sub(r"(?<!^)[aeiouy]+(?=.)|e$|(?<=sc)h", "", word).translate(str.maketrans("ckz", "sss"))
     return re.sub(r"(.)\1+", r"\1", consonants)
 
 
@@ -48,7 +49,7 @@ def calculate_typo_cost(typo: str, word: str) -> int | None:
     is_long = len(word) >= MIN_LENGTH_FOR_ANY_EDIT
     if OSA.distance(typo, word) > 1:
         is_abbreviation = LCSseq.similarity(typo, word) == len(typo) >= MIN_LENGTH_FOR_ANY_EDIT
-        return 4 if is_long and (is_homophone or is_anagram or is_abbreviation) else None
+        return 4 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS and (is_homophone or is_anagram or is_abbreviation) else None
     if is_anagram:
         return 0
     if len(typo) < len(word) and typo[0] == word[0]:

@@ -1,5 +1,6 @@
 """The activity catalog, and the lookup of the activity that a phrase names."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
 from itertools import product
@@ -12,6 +13,9 @@ from apps.symbols.catalog import load_symbols
 from apps.symbols.english import extract_terms
 
 ESSENTIAL_STEP_PREFIX = "*"
+MAX_ALIAS_TERM_COUNT = 5
+MAX_MODIFIER_COUNT = 3
+MIN_SHARED_STEP_COUNT = 2
 GENERIC_TERMS = frozenset(extract_terms(" ".join(sorted(WORD_CLASSES["generic_words"]))))
 
 
@@ -25,6 +29,8 @@ class Activity:
     is_setting: bool
     steps: tuple[Step, ...]
     essential_steps: tuple[Step, ...]
+    # Offered only as suggestions.
+    extra_steps: tuple[Step, ...]
     summary: Step
     # Steps that other activities of the same routine omit: nobody takes off pajamas after a shower.
     covered_symbol_ids: frozenset[str]
@@ -51,6 +57,7 @@ def parse_activity(activity_id: str, entry: dict[str, Any], labels: dict[str, st
         is_setting=entry.get("is_setting", False),
         steps=tuple(parse_step(step, labels) for step in entry["steps"]),
         essential_steps=tuple(parse_step(step, labels) for step in essential_entries) or (summary,),
+        extra_steps=tuple(parse_step(step, labels) for step in entry.get("extra_steps", [])),
         summary=summary,
         covered_symbol_ids=frozenset([summary.symbol_id, *entry.get("covers", [])]),
     )
@@ -75,6 +82,8 @@ def load_alias_index() -> dict[frozenset[str], Activity]:
 
 def find_activity_by_terms(terms: set[str]) -> Activity | None:
     specific_terms = terms - GENERIC_TERMS
+    if len(specific_terms) > MAX_ALIAS_TERM_COUNT:
+        return None
     return next((activity for alias, activity in load_alias_index().items() if specific_terms <= alias <= terms), None)
 
 
@@ -86,14 +95,46 @@ def find_exact_activity(text: str) -> Activity | None:
 def find_activity(text: str, *, has_verb: bool) -> Activity | None:
     """Also accept modifiers and trailing details: "ride the city bus to work", but not "give the dog a bath"."""
     words = [word for word in text.split() if not is_adverb(word)]
-    detail_indexes = [index for index, word in enumerate(words) if word in PREPOSITIONS and index > has_verb]
-    for end in (len(words), *reversed(detail_indexes)):
-        terms = extract_terms(" ".join(words[:end]))
-        if activity := find_activity_by_terms(set(terms)):
+    # What follows "ready" decides the activity, so it is not a detail.
+    ends = [index for index in range(1, len(words)) if words[index] in PREPOSITIONS and words[index - 1] != "ready"]
+    ends.append(len(words))
+    for end in reversed(ends):
+        if activity := find_exact_activity(" ".join(words[:end])):
             return activity
-        for start in reversed(range(has_verb, len(terms) - 1)):
-            if terms[start] in PARTICLES or PATTERNS["meaning_modifier"].fullmatch(terms[start]):
-                break
-            if activity := find_activity_by_terms({*terms[:start], terms[-1]}):
-                return activity
+    terms = extract_terms(" ".join(words[: ends[0]]))
+    # Without a verb, only the last noun supports the match, so a single modifier is accepted.
+    modifier_indexes = range(has_verb, len(terms) - 1)[-(MAX_MODIFIER_COUNT if has_verb else 1) :]
+    for index in reversed(modifier_indexes):
+        if terms[index] in PARTICLES or PATTERNS["meaning_modifier"].fullmatch(terms[index]):
+            return None
+        if activity := find_activity_by_terms({*terms[:index], terms[-1]}):
+            return activity
     return None
+
+
+def find_mentioned_activities(text: str, *, min_term_count: int = 1) -> list[Activity]:
+    """Scan text for aliases of at least min_term_count specific terms, taking the longest one at each index."""
+    terms = extract_terms(text)
+    activities = []
+    start = 0
+    while start < len(terms):
+        windows = [frozenset(terms[start : start + length]) for length in range(MAX_ALIAS_TERM_COUNT, 0, -1)]
+        alias = next((window for window in windows if window in load_alias_index()), frozenset())
+        if alias and max(len(alias - GENERIC_TERMS), 1) >= min_term_count:
+            activities.append(load_alias_index()[alias])
+        start += max(len(alias), 1)
+    return activities
+
+
+def find_similar_activity(steps: Sequence[Step]) -> Activity | None:
+    """Return the shortest of the activities that contain the most of steps, if it contains at least half of them."""
+    shared_counts = {activity: count_shared_steps(activity, steps) for activity in load_activities()}
+    activity = max(shared_counts, key=lambda activity: (shared_counts[activity], -len(activity.steps)))
+    return activity if shared_counts[activity] >= max(MIN_SHARED_STEP_COUNT, len(steps) / 2) else None
+
+
+def count_shared_steps(activity: Activity, steps: Sequence[Step]) -> int:
+    """Count the steps that have one of the activity's pictures or consist of one of its verbs."""
+    symbol_ids = {step.symbol_id for step in activity.steps}
+    verbs = {step.text.split()[0] for step in activity.steps}
+    return sum(step.symbol_id in symbol_ids or step.text in verbs for step in steps)

@@ -15,8 +15,10 @@ from apps.step_generation.pipeline.vocabulary import (
     find_complement_index,
     get_noun_category,
 )
+from apps.symbols.english import get_lemmas
 
 IMMOVABLE_CATEGORIES = frozenset({"place", "event", "body", "media", "song", "speech", "equipment"})
+PORTABLE_CATEGORIES = frozenset({"wearable", "toiletry", "task", "supplement"})
 
 
 def complete_phrases(phrases: Sequence[Phrase]) -> list[Phrase]:
@@ -63,7 +65,7 @@ def split_phrase(phrase: Phrase) -> tuple[list[str], list[str], list[str]]:
 def inherit_ending(phrase: Phrase, following: Phrase) -> Phrase:
     if following.clause.separator is not Separator.AND or following.clause.relation:
         return phrase
-    verb_words, object_words, complement = split_phrase(phrase)
+    verb_words, _, complement = split_phrase(phrase)
     following_verb_words, following_object, following_complement = split_phrase(following)
     if phrase.text in WORD_CLASSES["object_sharing_verbs"] and len(following_verb_words) > 0:
         return replace(phrase, text=" ".join([phrase.text, *following_object]), kind=PhraseKind.COMMAND)
@@ -102,23 +104,33 @@ def can_share_verb(phrase: Phrase, previous: Phrase) -> bool:
         return verb in WORD_CLASSES["placement_verbs"] and complement == previous_complement
     category = get_noun_category(phrase.text)
     if category and category == get_noun_category(" ".join(previous_object)):
-        return (
-            not find_exact_activity(phrase.text)
-            or category != "body"
-            or bool(find_exact_activity(f"{verb} {phrase.text}"))
-        )
+        # "Brush teeth and hair" shares its verb, but "brush teeth, face" does not.
+        has_own_verb = category == "body" and find_exact_activity(phrase.text)
+        return not has_own_verb or find_exact_activity(f"{verb} {phrase.text}") is not None
     if phrase.clause.relation or previous.clause.relation or category in IMMOVABLE_CATEGORIES:
         return False
-    is_activity = find_exact_activity(phrase.text) is not None
     if verb in WORD_CLASSES["transfer_verbs"] and (
         previous.clause.is_heading or not find_exact_activity(previous.text)
     ):
-        return not is_activity or (phrase.clause.separator is not Separator.THEN and is_portable(phrase.text))
-    is_same_list = phrase.clause.separator is Separator.AND or not find_exact_activity(previous.text)
-    return is_same_list and not (category or is_activity or previous.clause.is_heading or phrase.text.endswith("time"))
+        return is_portable(phrase)
+    return is_further_object(phrase, previous)
 
 
-def is_portable(noun_phrase: str) -> bool:
-    return get_noun_category(noun_phrase) in {"wearable", "toiletry", "task"} or noun_phrase.endswith(
-        ("lunch", "snack")
-    )
+def is_portable(phrase: Phrase) -> bool:
+    """Return True for "lunch" in "pack books, lunch", and False for "breakfast" in "get keys, breakfast"."""
+    if not find_exact_activity(phrase.text):
+        return True
+    is_object = get_noun_category(phrase.text) in PORTABLE_CATEGORIES or phrase.text.endswith(("lunch", "snack"))
+    return is_object and phrase.clause.separator is not Separator.THEN
+
+
+def is_further_object(phrase: Phrase, previous: Phrase) -> bool:
+    """Return True for "bag" in "hang up coat and bag", and False for "book" in "brush teeth and book"."""
+    if find_exact_activity(phrase.text) or phrase.text.endswith("time"):
+        return False
+    has_own_verb = get_noun_category(phrase.text) is not None
+    if phrase.clause.separator is Separator.AND:
+        return not (has_own_verb and find_exact_activity(previous.text))
+    is_plain_noun = phrase.text.split()[0] in DETERMINERS or get_lemmas(phrase.text).keys() == {"NOUN"}
+    is_same_list = phrase.clause.separator is Separator.COMMA and not find_exact_activity(previous.text)
+    return is_same_list and is_plain_noun and not has_own_verb

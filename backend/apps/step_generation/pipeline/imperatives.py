@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from enum import Enum, auto
 
 from apps.step_generation.pipeline.activities import find_exact_activity
-from apps.step_generation.pipeline.segmentation import Clause, Relation
+from apps.step_generation.pipeline.segmentation import Clause, Relation, Separator
 from apps.step_generation.pipeline.vocabulary import (
     ACTION_VERBS,
     FUNCTION_WORDS,
@@ -37,15 +37,37 @@ class Phrase:
 
 
 def parse_clauses(clauses: Sequence[Clause]) -> list[Phrase]:
-    return [parse_clause(clause) for clause in clauses if not PATTERNS["pleasantry"].match(clause.text)]
+    phrases: list[Phrase] = []
+    # The past tense is narration, except in a subordinate clause: "after he has washed and dried his hands".
+    is_subordinate = False
+    for clause in clauses:
+        is_subordinate = clause.relation is not None or (is_subordinate and clause.separator is Separator.AND)
+        if phrases and is_description_continued(clause, phrases[-1]):
+            phrases.append(Phrase(f"he {clause.text}", PhraseKind.STATEMENT, clause))
+        elif not any(map(PATTERNS["pleasantry"].match, (clause.text, remove_lead_in(clause.text)))):
+            phrases.append(parse_clause(clause, allows_past_tense=is_subordinate))
+    return phrases
 
 
-def parse_clause(clause: Clause) -> Phrase:
+def is_description_continued(clause: Clause, previous: Phrase) -> bool:
+    """Return True for "hides" in "he gets upset and hides"."""
+    is_description = previous.kind is PhraseKind.STATEMENT and bool(PATTERNS["subject"].match(previous.text))
+    is_joined = clause.separator <= Separator.COMMA and not clause.relation and not previous.clause.relation
+    words = clause.text.split()
+    return is_description and is_joined and words[0].endswith("s") and find_action_verb(words) not in {None, words[0]}
+
+
+def parse_clause(clause: Clause, *, allows_past_tense: bool) -> Phrase:
     statement = Phrase(clause.text, PhraseKind.STATEMENT, clause)
-    if clause.relation is Relation.REASON:
+    is_caregiver_plan = (
+        clause.relation is None
+        and clause.separator is not Separator.THEN
+        and PATTERNS["caregiver_plan"].match(clause.text)
+    )
+    if clause.relation is Relation.REASON or is_caregiver_plan:
         return statement
     text = RULES.apply_rewrites("result_states", remove_lead_in(clause.text))
-    command = rewrite_as_command(text, allows_past_tense=clause.relation is not None)
+    command = rewrite_as_command(text, allows_past_tense=allows_past_tense)
     if command:
         command = RULES.apply_rewrites("learner_perspective", command)
         return statement if PATTERNS["description"].match(command) else Phrase(command, PhraseKind.COMMAND, clause)
@@ -56,7 +78,7 @@ def parse_clause(clause: Clause) -> Phrase:
 
 def remove_lead_in(text: str) -> str:
     """Remove openings such as "I need him to" and "could you make cards for"."""
-    text = RULES.apply_rewrites("assistant_actions", text)
+    text = RULES.apply_rewrites("other_subjects", text)
     words = text.split()
     verb = find_action_verb(words)
     if verb and verb not in WORD_CLASSES["request_verbs"]:

@@ -5,8 +5,8 @@ from dataclasses import dataclass, replace
 
 from apps.step_generation.data_files import load_data_file
 from apps.step_generation.pipeline.activities import Activity, find_exact_activity
-from apps.step_generation.pipeline.vocabulary import PARTICLES, PATTERNS, WORD_CLASSES, find_action_verb
 from apps.step_generation.pipeline.segmentation import Clause, Relation, Separator
+from apps.step_generation.pipeline.vocabulary import PARTICLES, PATTERNS, WORD_CLASSES, find_action_verb
 from apps.symbols.english import extract_terms
 
 RELATED_TERMS: dict[str, str] = load_data_file("wording.toml")["related_terms"]

@@ -5,7 +5,7 @@ import unicodedata
 from functools import cache
 
 from apps.step_generation.pipeline.activities import load_activities
-from apps.step_generation.pipeline.vocabulary import NOUNS, PATTERNS, RULES, WORD_CLASSES, get_noun_category
+from apps.step_generation.pipeline.vocabulary import ACTION_VERBS, NOUNS, PATTERNS, RULES, WORD_CLASSES
 from apps.symbols.catalog import load_symbols
 from apps.symbols.english import split_words
 from apps.symbols.spelling import SpellingCorrector
@@ -13,6 +13,7 @@ from apps.symbols.spelling import SpellingCorrector
 PUNCTUATION_REPLACEMENTS = str.maketrans({"\u2018": "'", "\u2019": "'", "\u2013": " - ", "\u2014": " - ", "\r": "\n"})
 BULLETS = "\u2022\u00b7\u2023"
 MIN_KNOWN_WORD_RATIO = 0.5
+MIN_JOINED_WORD_LENGTH = 3
 
 
 @cache
@@ -60,10 +61,17 @@ def replace_list_markers(text: str) -> str:
 
 
 def normalize_word(word: str) -> str:
-    """Correct typos and lowercase vocabulary words. Other words, such as names, keep their case."""
+    """Correct typos and omitted spaces, and lowercase vocabulary words. Other words, such as names, keep their case."""
     corrector = get_spelling_corrector()
     corrected_word = corrector.correct_word(word.lower())
-    return corrected_word if corrected_word in corrector.word_counts else word
+    if corrected_word in corrector.word_counts:
+        return corrected_word
+    if not corrector.is_known_word(corrected_word):
+        for index in range(MIN_JOINED_WORD_LENGTH, len(corrected_word) - 1):
+            first_word, second_word = corrected_word[:index], corrected_word[index:]
+            if first_word in ACTION_VERBS and second_word in corrector.word_counts:
+                return f"{first_word} {second_word}"
+    return word
 
 
 def resolve_dependent_pronouns(text: str) -> str:
@@ -72,16 +80,7 @@ def resolve_dependent_pronouns(text: str) -> str:
     if not match:
         return text
     remainder = PATTERNS["dependent_object"].sub(f"the {match[1]}", text[match.end() :])
-    if not PATTERNS["learner_reference"].search(text[: match.start()]):
-        remainder = re.sub(r"\b(?:his|her) (\w+)", replace_dependent_possessive, remainder)
-    return text[: match.end()] + remainder
-
-
-def replace_dependent_possessive(match: re.Match[str]) -> str:
-    is_owned_by_learner = (
-        get_noun_category(match[1]) in {"wearable", "task"} or match[1] in WORD_CLASSES["personal_nouns"]
-    )
-    return match[0] if is_owned_by_learner else f"its {match[1]}"
+    return text[: match.end()] + PATTERNS["dependent_possessive"].sub(f"the {match[1]}'s", remainder)
 
 
 def is_gibberish(text: str) -> bool:

@@ -44,7 +44,7 @@ def split_conjunctions(actions: Sequence[Action]) -> list[list[Action]]:
     """Split actions into runs that "and" joins."""
     runs: list[list[Action]] = []
     for action, following in zip(actions, [*actions[1:], None], strict=False):
-        is_joined = bool(runs) and action.clause.separator is Separator.AND and action.clause.relation is None
+        is_joined = bool(runs) and action.clause.separator is Separator.AND and is_continuation([action], runs[-1])
         # In "A after B and C after D", C starts a new pair.
         starts_pair = is_joined and runs[-1][0].clause.relation and following and is_trailing_reference(following)
         if is_joined and not starts_pair:
@@ -70,6 +70,9 @@ def group_actions(runs: list[list[Action]]) -> list[Group]:
     groups: list[Group] = []
     while runs:
         run = runs.pop(0)
+        if groups and any(action.clause.position is Position.EARLIER for action in run):
+            groups.append(Group(run, groups[-1].main_actions[:1], Relation.BEFORE))
+            continue
         if not is_reference(run[0]):
             groups.append(Group(main_actions=run))
             continue
@@ -117,8 +120,6 @@ def insert_run(ordered: list[Action], run: list[Action]) -> None:
         remove_restated_actions(ordered, run)
     if Position.FIRST in positions:
         ordered[0:0] = run
-    elif Position.EARLIER in positions:
-        ordered[-1:-1] = run
     else:
         ordered += run
 

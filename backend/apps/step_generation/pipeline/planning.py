@@ -18,7 +18,7 @@ class Detail(Enum):
 
 def plan_steps(request: Request) -> list[Step]:
     """Return steps for every action. The count is outside the limits only if no level of detail fits them."""
-    actions = remove_excluded_actions(request.actions, request)
+    actions = merge_synonymous_actions(remove_excluded_actions(request.actions, request))
     main_actions = [action for action in actions if action.clause.relation is not Relation.INCLUDING]
     steps = expand_actions(main_actions, request)
     if len(steps) < MIN_STEP_COUNT and (topics := remove_excluded_actions(request.topics, request)):
@@ -26,6 +26,12 @@ def plan_steps(request: Request) -> list[Step]:
         steps = expand_actions(topics, request)
     additions = [action for action in actions if all(action.clause != other.clause for other in main_actions)]
     return insert_additions(steps, additions, main_actions)
+
+
+def merge_synonymous_actions(actions: list[Action]) -> list[Action]:
+    """Treat "sharing and taking turns" as one activity."""
+    is_one_activity = len({action.activity or action for action in actions}) == 1
+    return actions[:1] if is_one_activity and len(actions) < MIN_STEP_COUNT else actions
 
 
 def remove_excluded_actions(actions: Sequence[Action], request: Request) -> list[Action]:

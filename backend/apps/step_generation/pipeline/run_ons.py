@@ -58,7 +58,7 @@ def is_complete_clause(words: list[str], *, is_introduction: bool) -> bool:
     if len(words) == 1 and last_word in ACTION_VERBS:
         return last_word in WORD_CLASSES["intransitive_verbs"]
     has_content = is_introduction or find_exact_activity(" ".join(words)) or ACTION_VERBS.intersection(words)
-    can_end_clause = last_word in PARTICLES | OBJECT_PRONOUNS or last_word.endswith("ed") or is_noun(last_word)
+    can_end_clause = last_word in PARTICLES | OBJECT_PRONOUNS or last_word.endswith(("ed", "ing")) or is_noun(last_word)
     return bool(has_content) and can_end_clause
 
 
@@ -70,6 +70,6 @@ def is_action_start(words: list[str]) -> bool:
     if words[0] not in ACTION_VERBS or not find_action_verb(words):
         return False
     if words[0] in WORD_CLASSES["unambiguous_verbs"]:
-        return True
+        return not PATTERNS["predicate"].match(" ".join(words))
     has_object = len(words) > 1 and words[1] in WORD_CLASSES["articles_and_possessives"]
     return has_object or tuple(extract_terms(" ".join(words[:2]))) in load_phrase_openings()

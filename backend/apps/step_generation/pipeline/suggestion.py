@@ -3,33 +3,36 @@
 from collections.abc import Iterator, Sequence
 
 from apps.step_generation.pipeline.actions import Request
-from apps.step_generation.pipeline.activities import Activity, find_exact_activity, load_activities
+from apps.step_generation.pipeline.activities import (
+    Activity,
+    find_exact_activity,
+    find_similar_activity,
+    load_activities,
+)
 from apps.step_generation.pipeline.planning import plan_steps, remove_excluded_actions, select_steps
 from apps.step_generation.step_maker import FailureReason, Step, StepGenerationError
 from apps.step_generation.validation import create_step, is_duplicate_text
 from apps.symbols.catalog import FALLBACK_SYMBOL_ID
 
-MIN_SHARED_STEP_COUNT = 2
-
 
 class ExistingCards:
     def __init__(self, texts: Sequence[str]) -> None:
         self.texts = texts
-        self.symbol_ids = {create_step(text).symbol_id for text in texts} - {FALLBACK_SYMBOL_ID}
+        self.steps = list(map(create_step, texts))
+        symbol_ids = {step.symbol_id for step in self.steps} - {FALLBACK_SYMBOL_ID}
         self.activities = [activity for activity in map(find_exact_activity, texts) if activity]
-        self.symbol_ids |= {activity.summary.symbol_id for activity in self.activities}
-        # Cards for the essential steps of tooth brushing also cover "Brush your teeth".
-        self.symbol_ids |= {
-            activity.summary.symbol_id
+        # Cards for every essential step of tooth brushing also cover "Brush your teeth".
+        detailed_activities = [
+            activity
             for activity in load_activities()
-            if not activity.is_composite and all(step.symbol_id in self.symbol_ids for step in activity.essential_steps)
-        }
+            if not activity.is_composite and all(step.symbol_id in symbol_ids for step in activity.essential_steps)
+        ]
+        self.covered_symbol_ids = symbol_ids.union(
+            *(activity.covered_symbol_ids for activity in (*self.activities, *detailed_activities))
+        )
 
     def has_step(self, step: Step) -> bool:
-        return step.symbol_id in self.symbol_ids or is_duplicate_text(step.text, self.texts)
-
-    def count_shared_steps(self, activity: Activity) -> int:
-        return sum(step.symbol_id in self.symbol_ids or step.text in self.texts for step in activity.steps)
+        return step.symbol_id in self.covered_symbol_ids or is_duplicate_text(step.text, self.texts)
 
 
 def find_next_step(request: Request, existing_texts: Sequence[str]) -> Step:
@@ -41,20 +44,28 @@ def find_next_step(request: Request, existing_texts: Sequence[str]) -> Step:
 
 
 def generate_candidates(request: Request, cards: ExistingCards) -> Iterator[Step]:
-    """Yield the situation's own steps, then those of the activities that the cards resemble or the text names."""
+    """Yield the situation's own steps, then the steps and the extra steps of the related activities."""
     yield from plan_steps(request)
-    actions = remove_excluded_actions([*request.topics, *request.actions], request)
-    requested_activities = [action.activity for action in actions if action.activity]
-    for activity in (*find_similar_activities(cards), *requested_activities, *reversed(cards.activities)):
+    activities = find_related_activities(request, cards)
+    earlier_steps: list[Step] = []
+    # A new card is appended, so the steps that follow the existing cards come first.
+    for activity in activities:
         steps = select_steps(activity.steps, request)
-        # A new card is appended, so the steps after the last existing one come first.
         start = max((index for index, step in enumerate(steps) if cards.has_step(step)), default=0)
-        yield from (*steps[start:], *steps[:start])
+        yield from (*steps[start:], *select_steps(activity.extra_steps, request))
+        earlier_steps += steps[:start]
+    yield from earlier_steps
 
 
-def find_similar_activities(cards: ExistingCards) -> list[Activity]:
-    """Return the activities that share the most steps with the cards, if that is at least half of the cards."""
-    shared_counts = {activity: cards.count_shared_steps(activity) for activity in load_activities()}
-    required_count = max(MIN_SHARED_STEP_COUNT, len(cards.texts) / 2, *shared_counts.values())
-    activities = [activity for activity, count in shared_counts.items() if count >= required_count]
-    return sorted(activities, key=lambda activity: len(activity.steps))[:1]
+def find_related_activities(request: Request, cards: ExistingCards) -> list[Activity]:
+    """Return the activities that the cards resemble or the situation names, the last in the routine first."""
+    actions = remove_excluded_actions([*request.topics, *request.actions], request)
+    named_activities = [*(action.activity for action in reversed(actions)), *reversed(cards.activities)]
+    activities = [activity for activity in (find_similar_activity(cards.steps), *named_activities) if activity]
+    if activities or len(cards.texts) != 1:
+        return activities
+    return [
+        activity
+        for activity in load_activities()
+        if any(is_duplicate_text(step.text, cards.texts) for step in activity.steps)
+    ][:1]

@@ -3,14 +3,16 @@
 from collections.abc import Sequence
 
 from apps.step_generation.pipeline.actions import Action
-from apps.step_generation.pipeline.activities import Activity, find_activity, load_alias_index
+from apps.step_generation.pipeline.activities import (
+    Activity,
+    find_activity,
+    find_exact_activity,
+    find_mentioned_activities,
+)
 from apps.step_generation.pipeline.imperatives import Phrase, PhraseKind
 from apps.step_generation.pipeline.segmentation import Separator
-from apps.step_generation.pipeline.vocabulary import PATTERNS
+from apps.step_generation.pipeline.vocabulary import PATTERNS, find_action_verb
 from apps.step_generation.validation import MIN_STEP_COUNT
-from apps.symbols.english import extract_terms
-
-MAX_ALIAS_TERM_COUNT = 4
 
 
 def remove_headings(actions: Sequence[Action]) -> list[Action]:
@@ -28,36 +30,31 @@ def is_heading(action: Action, following: Sequence[Action], index: int) -> bool:
         return True
     list_sentence_indexes = {item.clause.sentence_index for item in following[:MIN_STEP_COUNT]}
     is_own_sentence = action.clause.sentence_index not in list_sentence_indexes
-    is_introduction = is_own_sentence and bool(PATTERNS["introduction"].search(action.clause.text))
-    return index == 0 and action.clause.relation is None and (is_title or is_introduction)
+    is_noun = not find_action_verb(action.clause.text.split()) and not PATTERNS["statement"].search(action.clause.text)
+    is_label = is_noun and action.activity is None and len(list_sentence_indexes) == 1
+    is_introduction = is_label or bool(PATTERNS["introduction"].search(action.clause.text))
+    return index == 0 and action.clause.relation is None and (is_title or (is_own_sentence and is_introduction))
 
 
 def find_topics(phrases: Sequence[Phrase], situation: str) -> list[Action]:
-    """Return the activities of headings, and those of statements if the situation expresses a need."""
     has_need_cue = bool(PATTERNS["need_cue"].search(situation))
     topics: dict[Activity, Action] = {}
     for phrase in phrases:
-        activities: list[Activity | None] = []
-        if phrase.clause.is_heading:
-            activities.append(find_activity(phrase.text, has_verb=phrase.kind is PhraseKind.COMMAND))
-        is_remark = phrase.kind is not PhraseKind.COMMAND or PATTERNS["vague_command"].match(phrase.text)
-        if is_remark and has_need_cue and not PATTERNS["preference"].search(phrase.text):
-            activities += find_mentioned_activities(phrase.text)
-        for activity in filter(None, activities):
-            topics.setdefault(activity, Action(activity.summary, activity, phrase.clause))
+        for activity in find_phrase_topics(phrase, has_need_cue=has_need_cue):
+            topics[activity] = Action(activity.summary, activity, phrase.clause)
     specific_topics = [topic for activity, topic in topics.items() if not activity.is_setting]
     return specific_topics or list(topics.values())[:1]
 
 
-def find_mentioned_activities(text: str) -> list[Activity]:
-    """Scan text for aliases, taking the longest one at each index."""
-    terms = extract_terms(text)
-    activities = []
-    start = 0
-    while start < len(terms):
-        for length in range(MAX_ALIAS_TERM_COUNT, 0, -1):
-            if activity := load_alias_index().get(frozenset(terms[start : start + length])):
-                activities.append(activity)
-                break
-        start += length
-    return activities
+def find_phrase_topics(phrase: Phrase, *, has_need_cue: bool) -> list[Activity]:
+    if PATTERNS["preference"].search(phrase.text):
+        return []
+    if phrase.clause.is_heading and (
+        activity := find_activity(phrase.text, has_verb=phrase.kind is PhraseKind.COMMAND)
+    ):
+        return [activity]
+    if phrase.kind is PhraseKind.NOUN and (recipe := find_exact_activity(f"make {phrase.text}")):
+        return [find_exact_activity(phrase.text) or recipe]
+    # One word is weak evidence: "scared of the dentist" is about a visit, but "paint the bathroom" is not toileting.
+    is_remark = phrase.kind is not PhraseKind.COMMAND or PATTERNS["vague_command"].match(phrase.text)
+    return find_mentioned_activities(phrase.text, min_term_count=1 if is_remark and has_need_cue else 2)

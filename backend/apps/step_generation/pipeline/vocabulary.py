@@ -2,10 +2,11 @@
 
 from collections.abc import Sequence
 
-from apps.step_generation.data_files import RuleFile, load_data_file
+from apps.step_generation.data_files import RuleSet, load_data_file
 from apps.symbols.english import extract_terms, get_lemmas
+from apps.symbols.spelling import is_real_word
 
-RULES = RuleFile("patterns.toml")
+RULES = RuleSet("patterns/*.toml")
 PATTERNS = RULES.patterns
 
 _data = load_data_file("vocabulary.toml")
@@ -38,14 +39,17 @@ def find_action_verb(words: Sequence[str]) -> str | None:
     word = words[0].lower()
     lemmas = get_lemmas(word)
     verb = word if word in ACTION_VERBS else lemmas.get("VERB")
-    if verb is None or verb in ACTION_VERBS:
-        return verb
+    next_word = words[1].lower() if len(words) > 1 else ""
+    if verb is None:
+        # Technical verbs are in no dictionary: "nock the arrow", "repots the cactus".
+        is_unlisted_word = word.isalpha() and not lemmas and (word.startswith("re") or not is_real_word(word))
+        is_unlisted_verb = is_unlisted_word and next_word in {"the", "your", "his", "her", "it", "them"}
+        return word.removesuffix("s") if is_unlisted_verb and word not in WORD_CLASSES["additional_words"] else None
     if verb in WORD_CLASSES["stative_verbs"]:
         return None
-    next_word = words[1].lower() if len(words) > 1 else ""
     has_object = next_word in DETERMINERS | OBJECT_PRONOUNS
     is_phrasal_verb = word == verb and next_word in {"up", "down"} and verb not in NOUN_CATEGORIES
-    return verb if has_object or is_phrasal_verb or lemmas == {"VERB": word} else None
+    return verb if verb in ACTION_VERBS or has_object or is_phrasal_verb or lemmas.keys() == {"VERB"} else None
 
 
 def find_complement_index(words: Sequence[str], *, start: int) -> int:

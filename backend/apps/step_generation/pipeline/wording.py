@@ -12,6 +12,7 @@ from apps.step_generation.pipeline.vocabulary import (
     PREPOSITIONS,
     RULES,
     WORD_CLASSES,
+    get_noun_category,
     is_adverb,
 )
 from apps.step_generation.step_maker import Step
@@ -47,17 +48,19 @@ def format_card_text(command: str) -> str:
 
 def add_articles(command: str) -> str:
     """Complete telegraphic text for reading aloud, if it still fits: "put bowl in sink"."""
-    text = PATTERNS["article_slot"].sub(
-        lambda match: f"{match[1]}the {match[2]}" if needs_article(match[2]) else match[0], command
-    )
+    text = PATTERNS["article_slot"].sub(lambda match: match[1] + choose_article(match[2]) + match[2], command)
     return text if len(text) <= MAX_TEXT_LENGTH else command
 
 
-def needs_article(word: str) -> bool:
-    is_inflected_verb = word.endswith(("ing", "ed")) and get_lemmas(word).get("VERB", word) != word
-    return (
-        "NOUN" in get_lemmas(word) and not is_inflected_verb and word not in FUNCTION_WORDS | WORD_CLASSES["bare_nouns"]
-    )
+def choose_article(word: str) -> str:
+    """Return the article for a noun phrase that starts with word, with a trailing space, or "" if it needs none."""
+    lemmas, category = get_lemmas(word), get_noun_category(word)
+    is_participle = word.endswith(("ing", "ed")) and lemmas.get("VERB", word) != word
+    if is_participle or category == "toiletry" or word in FUNCTION_WORDS | WORD_CLASSES["bare_nouns"]:
+        return ""
+    if category in {"wearable", "body", "supplement"}:
+        return "your "
+    return "the " if "NOUN" in lemmas else ""
 
 
 def generate_shorter_texts(text: str) -> Iterator[str]:
