@@ -1,5 +1,4 @@
 // Calendar dates are `YYYY-MM-DD` strings and times of day are `HH:MM` strings; both compare with < and >.
-import { tzOffset } from '@date-fns/tz/tzOffset';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -8,10 +7,33 @@ import { getCalendars } from 'expo-localization';
 /** An ISO timestamp or epoch milliseconds. */
 type Instant = string | number;
 
+// Hermes implements numeric Intl fields but not the offset names that time zone libraries parse.
+const WALL_CLOCK_FIELDS = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+} as const;
+
+const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function createWallClockFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_FIELDS, timeZone });
+  } catch {
+    // An older phone does not know a renamed zone such as Europe/Kyiv; its own zone is the closest match.
+    return new Intl.DateTimeFormat('en-US', WALL_CLOCK_FIELDS);
+  }
+}
+
 /** Returns the wall clock in `timeZone` as `YYYY-MM-DDTHH:MM`. */
 export function getZonedDateTime(instant: Instant, timeZone: string): string {
-  const date = new Date(instant);
-  return new Date(date.getTime() + tzOffset(timeZone, date) * 60_000).toISOString().slice(0, 16);
+  const formatter = formatterByTimeZone.get(timeZone) ?? createWallClockFormatter(timeZone);
+  formatterByTimeZone.set(timeZone, formatter);
+  const [month, day, year, hour, minute] = formatter.format(new Date(instant)).split(/\D+/);
+  return `${year}-${month}-${day}T${hour}:${minute}`;
 }
 
 export function getZonedDate(instant: Instant, timeZone: string): string {

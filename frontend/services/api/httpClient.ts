@@ -8,13 +8,20 @@ const DEFAULT_TIMEOUT_MS = 12_000;
 export interface ApiRequest extends Pick<AxiosRequestConfig, 'method' | 'timeout' | 'onUploadProgress'> {
   url: string;
   params?: Record<string, unknown>;
+  headers?: Record<string, string>;
   body?: unknown;
 }
 
 export type ApiResult = { data: unknown; error?: undefined } | { data?: undefined; error: RequestError };
 
 export function createHttpClient(apiUrl: string): AxiosInstance {
-  return createAxios({ baseURL: apiUrl, timeout: DEFAULT_TIMEOUT_MS });
+  return createAxios({
+    baseURL: apiUrl,
+    timeout: DEFAULT_TIMEOUT_MS,
+    // A 200 whose body is not JSON, such as a captive portal's page, becomes an error.
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
+  });
 }
 
 export function getAuthorizationHeaders(token: string | null): Record<string, string> {
@@ -30,7 +37,7 @@ export async function sendHttpRequest(
     const response = await httpClient.request<unknown>({
       ...config,
       data: body,
-      headers: getAuthorizationHeaders(token),
+      headers: { ...config.headers, ...getAuthorizationHeaders(token) },
     });
     return { data: response.data };
   } catch (error) {

@@ -6,7 +6,7 @@ import type { Speech } from './types';
 
 const DEFAULT_LANGUAGE_TAG = 'en-US';
 // Android never answers when its speech engine fails to start.
-const VOICE_LIST_TIMEOUT_MS = 3000;
+const VOICE_LIST_TIMEOUT_MS = 8000;
 
 async function findEnglishVoice(): Promise<ExpoSpeech.Voice | undefined> {
   const voices = await Promise.race([

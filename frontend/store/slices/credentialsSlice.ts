@@ -54,4 +54,4 @@ export const credentialsSlice = createSlice({
       .addCase(localDataCleared, () => initialState),
 });
 
-export const { pinHashChanged } = credentialsSlice.actions;
+export const { temporaryTokenReceived, pinHashChanged } = credentialsSlice.actions;

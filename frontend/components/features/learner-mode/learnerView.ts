@@ -21,12 +21,9 @@ export type LearnerView = {
 
 type FinishedRoutine = RoutineState & { finishingCompletion: Completion };
 
-interface Clock {
+export interface LearnerViewInput extends LearnerActivityState {
   now: number;
   timeZone: string;
-}
-
-export interface LearnerViewInput extends Clock, LearnerActivityState {
   entries: readonly SyncEntry[];
   windowEnd: string;
 }
@@ -35,37 +32,38 @@ function isFinished(routine: RoutineState): routine is FinishedRoutine {
   return routine.finishingCompletion !== null;
 }
 
-function isRecentlyActive({ lastActivityAt }: RoutineState, { now }: Clock): boolean {
+function isRecentlyActive({ lastActivityAt }: RoutineState, now: number): boolean {
   return now - lastActivityAt < IDLE_TIMEOUT_MS;
 }
 
 /** Wall-clock milliseconds since the start time: negative before it, and -Infinity for an untimed routine. */
-function getMsSinceStartTime({ entry }: RoutineState, { now, timeZone }: Clock): number {
+function getMsSinceStartTime({ entry }: RoutineState, wallClock: string): number {
   if (entry.start_time === null) return -Infinity;
-  return Date.parse(`${getZonedDateTime(now, timeZone)}Z`) - Date.parse(`${entry.date}T${entry.start_time}Z`);
+  return Date.parse(`${wallClock}Z`) - Date.parse(`${entry.date}T${entry.start_time}Z`);
 }
 
-function hasStartTimeCome(routine: RoutineState, clock: Clock): boolean {
-  return getMsSinceStartTime(routine, clock) >= 0;
+function hasStartTimeCome(routine: RoutineState, wallClock: string): boolean {
+  return getMsSinceStartTime(routine, wallClock) >= 0;
 }
 
-function isDue(routine: RoutineState, clock: Clock): boolean {
-  return routine.entry.start_time === null || routine.lastActivityAt > 0 || hasStartTimeCome(routine, clock);
+function isDue(routine: RoutineState, wallClock: string): boolean {
+  return routine.entry.start_time === null || routine.lastActivityAt > 0 || hasStartTimeCome(routine, wallClock);
 }
 
 /** An unfinished morning must not block bedtime. */
-function isSuperseded(routine: RoutineState, dayRoutines: RoutineState[], clock: Clock): boolean {
-  const elapsedMs = getMsSinceStartTime(routine, clock);
+function isSuperseded(routine: RoutineState, dayRoutines: RoutineState[], wallClock: string): boolean {
+  const elapsedMs = getMsSinceStartTime(routine, wallClock);
   return (
     elapsedMs > OVERDUE_AFTER_MS &&
-    dayRoutines.some((other) => hasStartTimeCome(other, clock) && getMsSinceStartTime(other, clock) < elapsedMs)
+    dayRoutines.some((other) => hasStartTimeCome(other, wallClock) && getMsSinceStartTime(other, wallClock) < elapsedMs)
   );
 }
 
-function hasBecomeDueSince(routine: RoutineState, instant: number, clock: Clock): boolean {
-  if (!isDue(routine, clock)) return false;
+function hasBecomeDueSince(routine: RoutineState, instant: number, { now, timeZone }: LearnerViewInput): boolean {
+  const wallClock = getZonedDateTime(now, timeZone);
+  if (!isDue(routine, wallClock)) return false;
   if (Math.max(routine.lastActivityAt, Date.parse(routine.entry.created_at)) > instant) return true;
-  return hasStartTimeCome(routine, clock) && !hasStartTimeCome(routine, { ...clock, now: instant });
+  return hasStartTimeCome(routine, wallClock) && !hasStartTimeCome(routine, getZonedDateTime(instant, timeZone));
 }
 
 function findOpenReward(routines: RoutineState[], input: LearnerViewInput): FinishedRoutine | undefined {
@@ -82,18 +80,23 @@ function findOpenReward(routines: RoutineState[], input: LearnerViewInput): Fini
 
 /** Decides what Learner mode shows. */
 export function getLearnerView(input: LearnerViewInput): LearnerView {
+  const wallClock = getZonedDateTime(input.now, input.timeZone);
   const today = getZonedDate(input.now, input.timeZone);
   const getRoutinesOn = (date: string): RoutineState[] =>
     getEntriesOnDate(input.entries, date).map((entry) => getRoutineState(entry, input.manualStarts));
   const dayRoutines = getRoutinesOn(today);
-  const overnightRoutines = getRoutinesOn(shiftDate(today, -1)).filter((routine) => isRecentlyActive(routine, input));
+  const overnightRoutines = getRoutinesOn(shiftDate(today, -1)).filter((routine) =>
+    isRecentlyActive(routine, input.now),
+  );
   const routines = [...overnightRoutines, ...dayRoutines];
 
   const [inProgress] = routines
-    .filter((routine) => !isFinished(routine) && isRecentlyActive(routine, input))
+    .filter((routine) => !isFinished(routine) && isRecentlyActive(routine, input.now))
     .sort((first, second) => second.lastActivityAt - first.lastActivityAt);
-  const remaining = dayRoutines.filter((routine) => !isFinished(routine) && !isSuperseded(routine, dayRoutines, input));
-  const current = inProgress ?? remaining.find((routine) => isDue(routine, input));
+  const remaining = dayRoutines.filter(
+    (routine) => !isFinished(routine) && !isSuperseded(routine, dayRoutines, wallClock),
+  );
+  const current = inProgress ?? remaining.find((routine) => isDue(routine, wallClock));
   const [upcoming] = remaining;
 
   const rewarded = findOpenReward(routines, input);
