@@ -1785,6 +1785,37 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: Server error
+  /time-zones:
+    get:
+      operationId: listTimeZones
+      description: The choices for a learner's time zone. The app's JavaScript engine
+        cannot list them.
+      tags:
+      - Server
+      security:
+      - deviceToken: []
+      - caregiverToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/TimeZone'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Client error
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: Server error
 components:
   schemas:
     Account:
@@ -2294,6 +2325,10 @@ components:
           format: email
           minLength: 1
           maxLength: 254
+        is_password_reset:
+          type: boolean
+          default: false
+          description: The link then opens the new password form.
       required:
       - email
     Member:
@@ -2582,6 +2617,8 @@ components:
           type: string
         is_waiting_for_review:
           type: boolean
+        is_archived:
+          type: boolean
         version:
           type: integer
         approved_at:
@@ -2599,6 +2636,7 @@ components:
       - approved_at
       - cards
       - id
+      - is_archived
       - is_waiting_for_review
       - learner_id
       - reward
@@ -2898,6 +2936,20 @@ components:
       - snapshot
       - start_time
       - started_at
+    TimeZone:
+      type: object
+      properties:
+        name:
+          type: string
+        country:
+          type: string
+        region:
+          type: string
+          description: Empty in a country with one zone.
+      required:
+      - country
+      - name
+      - region
     UploadCompletionsRequest:
       type: object
       properties:

@@ -5,6 +5,8 @@ import type {
   Card,
   Completion,
   Learner,
+  LinkedDevice,
+  Member,
   Routine,
   ScheduleEntry,
   Session,
@@ -85,6 +87,7 @@ export function buildRoutine(overrides: Partial<Routine> = {}): Routine {
     situation_text: 'wash face',
     status: 'approved',
     is_waiting_for_review: false,
+    is_archived: false,
     version: 1,
     approved_at: NOW,
     updated_at: NOW,
@@ -126,6 +129,22 @@ export function buildSync(overrides: Partial<Sync> = {}): Sync {
     window_end: '2027-01-18',
     entries: [],
     removed_entry_ids: [],
+    ...overrides,
+  };
+}
+
+export function buildLinkedDevice(overrides: Partial<LinkedDevice> = {}): LinkedDevice {
+  return { linked_at: '2027-01-01T09:00:00Z', linked_by_id: 'account-1', last_synced_at: NOW, has_voice: true, ...overrides };
+}
+
+export function buildMember(overrides: Partial<Member> = {}): Member {
+  return {
+    user_id: 'account-1',
+    display_name: 'Sam',
+    email: 'sam@example.test',
+    role: 'owner',
+    joined_at: '2026-12-01T00:00:00Z',
+    has_linked_device: false,
     ...overrides,
   };
 }

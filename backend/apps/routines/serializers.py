@@ -103,6 +103,7 @@ class RoutineSerializer(serializers.Serializer):
     reward = RewardSerializer()
     status = serializers.ChoiceField(Routine.Status.choices)
     is_waiting_for_review = serializers.BooleanField()
+    is_archived = serializers.BooleanField()
     version = serializers.IntegerField()
     approved_at = serializers.DateTimeField(allow_null=True)
     updated_at = serializers.DateTimeField()

@@ -304,6 +304,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Sync'],
       }),
+      listTimeZones: build.query<ListTimeZonesApiResponse, ListTimeZonesApiArg>({
+        query: () => ({ url: `/time-zones` }),
+        providesTags: ['Server'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -523,6 +527,8 @@ export type GetSyncApiArg = {
   /** The cursor of the previous response. */
   since?: string;
 };
+export type ListTimeZonesApiResponse = /** status 200  */ TimeZone[];
+export type ListTimeZonesApiArg = void;
 export type Account = {
   id: string;
   email: string;
@@ -579,6 +585,8 @@ export type SignInRequest = {
 };
 export type MagicLinkRequest = {
   email: string;
+  /** The link then opens the new password form. */
+  is_password_reset?: boolean;
 };
 export type RedeemMagicLinkRequest = {
   token?: string;
@@ -761,6 +769,7 @@ export type Routine = {
   reward: Reward;
   status: 'draft' | 'approved';
   is_waiting_for_review: boolean;
+  is_archived: boolean;
   version: number;
   approved_at: string | null;
   updated_at: string;
@@ -889,6 +898,12 @@ export type Sync = {
   entries: SyncEntry[];
   removed_entry_ids: string[];
 };
+export type TimeZone = {
+  name: string;
+  country: string;
+  /** Empty in a country with one zone. */
+  region: string;
+};
 export const {
   useGetAccountQuery,
   useUpdateAccountMutation,
@@ -944,4 +959,5 @@ export const {
   useGetServerInfoQuery,
   useSuggestSymbolsQuery,
   useGetSyncMutation,
+  useListTimeZonesQuery,
 } = injectedRtkApi;

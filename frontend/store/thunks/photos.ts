@@ -1,4 +1,6 @@
+import { api } from '@/services/api/generated';
 import { getAuthorizationHeaders } from '@/services/api/httpClient';
+import type { UploadListener } from '@/services/api/multipart';
 
 import { selectActiveToken } from '../selectors';
 import type { AppThunk, RootState } from '../types';
@@ -25,6 +27,22 @@ export function loadPhoto(imageId: string): AppThunk<Promise<string | null>> {
       .finally(() => pendingPhotoDownloads.delete(imageId));
     pendingPhotoDownloads.set(imageId, download);
     return download;
+  };
+}
+
+interface PhotoUpload extends UploadListener {
+  imageId: string;
+  learnerId: string;
+  uri: string;
+}
+
+/** Uploads the JPEG at `uri` and caches the server's copy. Rejects with a RequestError. */
+export function uploadPhoto({ imageId, learnerId, uri, onProgress }: PhotoUpload): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { adapters }) => {
+    const file = await adapters.imageFiles.createUploadPart(uri);
+    const uploadImageRequest = { id: imageId, learner_id: learnerId, file, onProgress };
+    await dispatch(api.endpoints.uploadImage.initiate({ uploadImageRequest }, { track: false })).unwrap();
+    await dispatch(loadPhoto(imageId));
   };
 }
 

@@ -1,5 +1,6 @@
 import type { api } from '@/services/api/generated';
 import { sendHttpRequest, type ApiRequest, type ApiResult } from '@/services/api/httpClient';
+import { toMultipartRequest } from '@/services/api/multipart';
 
 import { sessionExpired, temporarySessionEnded } from '../actions';
 import { selectActiveToken } from '../selectors';
@@ -10,6 +11,7 @@ interface EndpointPolicy {
   /** `none` sends no token; `persistent` ignores a temporary sign-in. */
   token?: 'none' | 'persistent';
   timeout?: number;
+  isMultipart?: boolean;
 }
 
 const SLOW_REQUEST_TIMEOUT_MS = 60_000;
@@ -24,7 +26,7 @@ const policyByEndpoint: Partial<Record<string, EndpointPolicy>> = {
   reportDeviceStatus: { token: 'persistent' },
   generateSteps: { timeout: SLOW_REQUEST_TIMEOUT_MS },
   suggestStep: { timeout: SLOW_REQUEST_TIMEOUT_MS },
-  uploadImage: { timeout: SLOW_REQUEST_TIMEOUT_MS },
+  uploadImage: { timeout: SLOW_REQUEST_TIMEOUT_MS, isMultipart: true },
 } satisfies Partial<Record<keyof typeof api.endpoints, EndpointPolicy>>;
 
 function selectRequestToken(state: RootState, { token }: EndpointPolicy): string | null {
@@ -60,7 +62,8 @@ export function sendRequest(request: ApiRequest, endpointName: string): AppThunk
   return async (dispatch, getState, { httpClient }) => {
     const policy = policyByEndpoint[endpointName] ?? {};
     const token = selectRequestToken(getState(), policy);
-    const result = await sendHttpRequest(httpClient, { timeout: policy.timeout, ...request }, token);
+    const encodedRequest = policy.isMultipart ? toMultipartRequest(request) : request;
+    const result = await sendHttpRequest(httpClient, { timeout: policy.timeout, ...encodedRequest }, token);
 
     const isOffline = result.error?.code === 'network_error';
     if (isOffline !== getState().offline.isOffline) dispatch(reachabilityChanged({ isOffline }));

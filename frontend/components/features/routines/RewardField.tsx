@@ -1,0 +1,58 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { PicturePicker } from '@/components/features/pictures/PicturePicker';
+import { usePictureEditing } from '@/components/features/pictures/usePictureEditing';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextField } from '@/components/ui/TextField';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Reward } from '@/services/api/generated';
+
+import { hasReward, NO_REWARD } from './reward';
+import { RewardTile } from './RewardTile';
+
+interface RewardFieldProps {
+  reward: Reward;
+  error: string | undefined;
+  onChange: (changes: Partial<Reward>) => void;
+  ref?: Ref<TextInput>;
+}
+
+export function RewardField({ reward, error, onChange, ref }: RewardFieldProps): ReactNode {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { changeText, choosePicture } = usePictureEditing(reward, onChange);
+  return (
+    <>
+      <TextField
+        ref={ref}
+        label="Reward"
+        placeholder="Optional"
+        value={reward.text}
+        error={error}
+        onChangeText={changeText}
+        autoComplete="off"
+        enterKeyHint="done"
+        leading={
+          <Touchable aria-label="Choose reward picture" onPress={() => setIsPickerOpen(true)} style={styles.picture}>
+            <RewardTile reward={reward} />
+          </Touchable>
+        }
+        trailing={
+          hasReward(reward) && <IconButton label="Remove reward" icon="close" onPress={() => onChange(NO_REWARD)} />
+        }
+      />
+      {isPickerOpen && (
+        <PicturePicker
+          value={reward}
+          firstCategoryId="rewards"
+          onSelect={choosePicture}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { marginVertical: 7, marginLeft: 2 },
+});

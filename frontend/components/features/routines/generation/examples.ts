@@ -1,0 +1,50 @@
+import { isSameCard } from '../editor/routineContent';
+import { hasReward } from '../reward';
+import type { NewRoutineValues } from './newRoutineForm';
+
+export interface RoutineExample extends Omit<NewRoutineValues, 'id'> {
+  symbolId: string;
+}
+
+export const ROUTINE_EXAMPLES: RoutineExample[] = [
+  {
+    title: 'Brush teeth',
+    situation_text: 'Brush teeth',
+    symbolId: 'brush-teeth',
+    reward: { text: 'Blow bubbles', symbol_id: 'bubbles', image_id: null },
+  },
+  {
+    title: 'Bedtime',
+    situation_text: 'Bedtime routine',
+    symbolId: 'bed',
+    reward: { text: 'Teddy bear', symbol_id: 'teddy-bear', image_id: null },
+  },
+  {
+    title: 'Ready for school',
+    situation_text: 'Get ready for school',
+    symbolId: 'backpack',
+    reward: { text: 'Favorite song', symbol_id: 'musical-notes', image_id: null },
+  },
+  {
+    title: 'Tidy up',
+    situation_text: 'Tidy up toys',
+    symbolId: 'teddy-bear',
+    reward: { text: 'Play ball outside', symbol_id: 'soccer-ball', image_id: null },
+  },
+];
+
+/** Fills the fields that are empty or still hold an example's value, and keeps the caregiver's own input. */
+export function applyExample(values: NewRoutineValues, example: RoutineExample): NewRoutineValues {
+  function getText(name: 'title' | 'situation_text'): string {
+    const isReplaceable = values[name].trim() === '' || ROUTINE_EXAMPLES.some((other) => other[name] === values[name]);
+    return isReplaceable ? example[name] : values[name];
+  }
+  const isRewardReplaceable =
+    !hasReward(values.reward) || ROUTINE_EXAMPLES.some(({ reward }) => isSameCard(reward, values.reward));
+  return {
+    id: values.id,
+    title: getText('title'),
+    situation_text: getText('situation_text'),
+    reward: isRewardReplaceable ? example.reward : values.reward,
+  };
+}

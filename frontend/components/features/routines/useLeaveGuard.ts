@@ -1,0 +1,32 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { useAction } from '@/hooks/useAction';
+import { useAdapters } from '@/hooks/useAdapters';
+
+/** Asks before any navigation removes a screen with unsaved input. After `allowLeaving`, it no longer asks. */
+export function useLeaveGuard(hasUnsavedInput: boolean, onDiscard: () => void): { allowLeaving: () => void } {
+  const navigation = useNavigation();
+  const { dialogs } = useAdapters();
+  const isLeavingAllowed = useRef(false);
+
+  const confirmation = useAction(async (action: NavigationAction) => {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: 'Discard your changes?',
+      message: 'They haven’t been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    onDiscard();
+    navigation.dispatch(action);
+  });
+
+  usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
+    if (isLeavingAllowed.current) navigation.dispatch(action);
+    else void confirmation.runAction(action);
+  });
+
+  return { allowLeaving: () => void (isLeavingAllowed.current = true) };
+}
