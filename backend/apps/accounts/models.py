@@ -11,6 +11,8 @@ class Caregiver(AbstractBaseUser):
     email = models.EmailField(unique=True)
     display_name = models.CharField(max_length=DISPLAY_NAME_MAX_LENGTH)
     is_email_verified = models.BooleanField(default=False)
+    # Set when a magic link reclaims an unverified account, and cleared with its next password.
+    requires_security_review = models.BooleanField(default=False)
     created_at = models.DateTimeField(auto_now_add=True)
 
     objects = BaseUserManager()

@@ -37,6 +37,7 @@ class SignUpSerializer(SignInSerializer, UpdateAccountSerializer):
 
 class MagicLinkSerializer(serializers.Serializer):
     email = EmailField()
+    is_password_reset = serializers.BooleanField(default=False, help_text="The link then opens the new password form.")
 
 
 class RedeemMagicLinkSerializer(serializers.Serializer):

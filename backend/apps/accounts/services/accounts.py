@@ -73,8 +73,9 @@ def change_password(*, auth_token: AuthToken, new_password: str, current_passwor
     if _is_current_password_required(auth_token):
         _check_current_password(user=user, current_password=current_password)
     _set_validated_password(user=user, password=new_password, field_name="new_password")
+    user.requires_security_review = False
     with transaction.atomic():
-        user.save(update_fields=["password"])
+        user.save(update_fields=["password", "requires_security_review"])
         # No row is updated if the sign-in was revoked while the password was being hashed.
         if not user.auth_tokens.filter(id=auth_token.id).update(password_reset_expires_at=None):
             raise NotAuthenticatedError

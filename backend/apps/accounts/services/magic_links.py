@@ -29,15 +29,14 @@ MAGIC_LINKS_PER_CLIENT = RateLimit(
 )
 
 
-def request_magic_link(*, email: str, page_url: str, client_address: str) -> None:
+def request_magic_link(*, email: str, page_url: str, client_address: str, is_password_reset: bool = False) -> None:
     """Email a link to `page_url`. The token is in the URL fragment, which browsers never send to a server."""
     MAGIC_LINKS_PER_CLIENT.record_attempt(client_address)
     token = generate_token()
     lifetime = timedelta(minutes=MAGIC_LINK_LIFETIME_MINUTES)
     code = issue_email_code(email=email, purpose=EmailCode.Purpose.MAGIC_LINK, lifetime=lifetime, token=token)
-    send_magic_link_email(
-        email=email, code=code, link_url=f"{page_url}#token={token}", lifetime_minutes=MAGIC_LINK_LIFETIME_MINUTES
-    )
+    link_url = f"{page_url}#token={token}{'&next=new-password' if is_password_reset else ''}"
+    send_magic_link_email(email=email, code=code, link_url=link_url, lifetime_minutes=MAGIC_LINK_LIFETIME_MINUTES)
 
 
 def redeem_magic_link_token(*, token: str) -> Session:
@@ -59,18 +58,18 @@ def _start_session(*, email: str) -> Session:
             "is_email_verified": True,
         },
     )
-    requires_security_review = not user.is_email_verified
-    if requires_security_review:
+    if not user.is_email_verified:
         _reclaim_account(user=user)
     WRONG_PASSWORDS_PER_EMAIL.reset_count(email)
     token = issue_auth_token(user=user, password_reset_expires_at=timezone.now() + PASSWORD_RESET_WINDOW)
-    return Session(token=token, account=user, requires_security_review=requires_security_review)
+    return Session(token=token, account=user, requires_security_review=user.requires_security_review)
 
 
 def _reclaim_account(*, user: Caregiver) -> None:
     """Revoke the credentials of whoever registered the unverified address, which may be someone else."""
     user.set_unusable_password()
     user.is_email_verified = True
-    user.save(update_fields=["password", "is_email_verified"])
+    user.requires_security_review = True
+    user.save(update_fields=["password", "is_email_verified", "requires_security_review"])
     sign_out_everywhere(user=user)
     account_reclaimed.send(sender=Caregiver, user=user)

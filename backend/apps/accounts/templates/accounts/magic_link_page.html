@@ -5,8 +5,7 @@
 <p>Is Pictostep on another phone? Type the 6-digit code from the email there.</p>
 <script nonce="{{ nonce }}">
   const link = document.getElementById('open-app');
-  const token = new URLSearchParams(location.hash.slice(1)).get('token') ?? '';
-  link.href += `?token=${encodeURIComponent(token)}`;
+  link.href += `?${new URLSearchParams(location.hash.slice(1))}`;
   location.href = link.href;
 </script>
 {% endblock %}
