@@ -6,5 +6,11 @@ class ServerInfoSerializer(serializers.Serializer):
     uses_language_model = serializers.BooleanField()
 
 
+class TimeZoneSerializer(serializers.Serializer):
+    name = serializers.CharField()
+    country = serializers.CharField()
+    region = serializers.CharField(allow_blank=True, help_text="Empty in a country with one zone.")
+
+
 class HealthSerializer(serializers.Serializer):
     status = serializers.ChoiceField(choices=["ok"])

@@ -3,9 +3,11 @@ from django.db import connection
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
 from apps.core.views import AnonymousAPIView
-from apps.server_info.serializers import HealthSerializer, ServerInfoSerializer
+from apps.server_info.serializers import HealthSerializer, ServerInfoSerializer, TimeZoneSerializer
+from apps.server_info.time_zones import list_time_zones
 from apps.step_generation.step_maker import get_step_maker
 
 
@@ -18,6 +20,14 @@ class ServerInfoView(AnonymousAPIView):
             "uses_language_model": get_step_maker().uses_language_model,
         }
         return Response(ServerInfoSerializer(server_info).data)
+
+
+@extend_schema(tags=["Server"])
+class TimeZoneListView(APIView):
+    @extend_schema(operation_id="listTimeZones", responses=TimeZoneSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        """The choices for a learner's time zone. The app's JavaScript engine cannot list them."""
+        return Response(TimeZoneSerializer(list_time_zones(), many=True).data)
 
 
 @extend_schema(tags=["Server"])
