@@ -1,1 +1,1 @@
-export { AccountScreen as default } from '@/components/features/settings/AccountScreen';
+export { AccountScreen as default } from '@/components/features/settings/account/AccountScreen';

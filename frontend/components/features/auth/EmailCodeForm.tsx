@@ -19,13 +19,21 @@ import { emailCodeSchema } from './accountSchemas';
 const codeFormSchema = z.object({ code: emailCodeSchema });
 
 interface EmailCodeFormProps {
+  email: string;
+  instruction: string;
   submitLabel: string;
   onSubmitCode: (code: string) => Promise<unknown>;
   onResend: () => Promise<unknown>;
 }
 
 /** Takes the code from a sign-in or verification email, and offers a new one. */
-export function EmailCodeForm({ submitLabel, onSubmitCode, onResend }: EmailCodeFormProps): ReactNode {
+export function EmailCodeForm({
+  email,
+  instruction,
+  submitLabel,
+  onSubmitCode,
+  onResend,
+}: EmailCodeFormProps): ReactNode {
   const [isResent, setIsResent] = useState(false);
   const form = useForm({ resolver: standardSchemaResolver(codeFormSchema), defaultValues: { code: '' } });
 
@@ -49,6 +57,12 @@ export function EmailCodeForm({ submitLabel, onSubmitCode, onResend }: EmailCode
 
   return (
     <>
+      <Notice
+        tone={isResent ? 'success' : 'info'}
+        icon="mail"
+        title={`We sent ${isResent ? 'a new' : 'an'} email to ${email}`}
+        message={isResent ? `${instruction} Earlier codes no longer work.` : instruction}
+      />
       <FormTextField
         control={form.control}
         name="code"
@@ -59,7 +73,6 @@ export function EmailCodeForm({ submitLabel, onSubmitCode, onResend }: EmailCode
         onSubmitEditing={() => submission.runAction()}
         style={styles.code}
       />
-      {isResent && <Notice tone="success" message="We sent a new email. Earlier codes no longer work." />}
       <SubmitButton label={submitLabel} action={submission} />
       <ErrorNotice error={resend.error} />
       <Button label="Send a new email" variant="plain" isLoading={resend.isRunning} onPress={resend.runAction} />

@@ -11,7 +11,6 @@ import { useRedeemMagicLinkMutation, useRequestMagicLinkMutation, type Session }
 import { emailSchema } from './accountSchemas';
 import { EmailCodeForm } from './EmailCodeForm';
 import { EmailField } from './EmailField';
-import { EmailSentCard } from './EmailSentCard';
 
 const requestSchema = z.object({ email: emailSchema });
 
@@ -20,6 +19,7 @@ interface EmailCodeSignInProps {
   isEmailEditable?: boolean;
   /** The email's link is routed only while signed out; elsewhere the code must be typed. */
   canOpenLink?: boolean;
+  isPasswordReset?: boolean;
   onSignedIn: (session: Session) => void | Promise<void>;
 }
 
@@ -28,6 +28,7 @@ export function EmailCodeSignIn({
   initialEmail,
   isEmailEditable = true,
   canOpenLink = false,
+  isPasswordReset = false,
   onSignedIn,
 }: EmailCodeSignInProps): ReactNode {
   const [requestMagicLink] = useRequestMagicLinkMutation();
@@ -37,7 +38,7 @@ export function EmailCodeSignIn({
   const submission = useFormSubmit(form, ({ email }) => sendEmail(email));
 
   async function sendEmail(email: string): Promise<void> {
-    await requestMagicLink({ magicLinkRequest: { email } }).unwrap();
+    await requestMagicLink({ magicLinkRequest: { email, is_password_reset: isPasswordReset } }).unwrap();
     setRecipient(email);
   }
 
@@ -61,11 +62,9 @@ export function EmailCodeSignIn({
   }
   return (
     <>
-      <EmailSentCard
+      <EmailCodeForm
         email={recipient}
         instruction={`${canOpenLink ? 'Open its link on this phone, or type' : 'Type'} its code here. It works for 10 minutes.`}
-      />
-      <EmailCodeForm
         submitLabel="Continue"
         onSubmitCode={(code) => redeemCode(recipient, code)}
         onResend={() => sendEmail(recipient)}

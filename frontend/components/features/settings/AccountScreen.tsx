@@ -1,5 +1,0 @@
-import { Text } from '@/components/ui/Text';
-
-export function AccountScreen() {
-  return <Text>AccountScreen placeholder</Text>;
-}

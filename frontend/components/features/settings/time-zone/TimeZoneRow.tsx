@@ -1,0 +1,36 @@
+import { tzOffset } from '@date-fns/tz/tzOffset';
+import type { ReactNode } from 'react';
+
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { formatTime, getZonedTime } from '@/utils/dates';
+
+import { formatTimeZoneName } from './timeZones';
+
+interface TimeZoneRowProps {
+  name: string;
+  description: string;
+  now: number;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onSelect: (name: string) => void;
+}
+
+export function TimeZoneRow({ name, description, now, isSelected, isDisabled, onSelect }: TimeZoneRowProps): ReactNode {
+  // The server's time zone database can be newer than the phone's.
+  const isSupported = !Number.isNaN(tzOffset(name, new Date(now)));
+  return (
+    <RowGroup>
+      <Row
+        label={formatTimeZoneName(name)}
+        value={isSupported ? formatTime(getZonedTime(now, name)) : undefined}
+        description={isSupported ? description : 'Not available on this phone'}
+        leading={isSelected && <Icon name="checkmark-circle" size={24} color="successText" />}
+        trailing={null}
+        isDisabled={isDisabled || !isSupported}
+        onPress={() => onSelect(name)}
+      />
+    </RowGroup>
+  );
+}
