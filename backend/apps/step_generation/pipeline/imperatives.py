@@ -54,17 +54,17 @@ def is_description_continued(clause: Clause, previous: Phrase) -> bool:
     is_description = previous.kind is PhraseKind.STATEMENT and bool(PATTERNS["subject"].match(previous.text))
     is_joined = clause.separator <= Separator.COMMA and not clause.relation and not previous.clause.relation
     words = clause.text.split()
-    return is_description and is_joined and words[0].endswith("s") and find_action_verb(words) not in {None, words[0]}
+    is_inflected_verb = find_action_verb(words) not in {None, words[0]}
+    is_request = remove_lead_in(clause.text) != clause.text or find_exact_activity(clause.text)
+    return is_description and is_joined and is_inflected_verb and not is_request
 
 
 def parse_clause(clause: Clause, *, allows_past_tense: bool) -> Phrase:
     statement = Phrase(clause.text, PhraseKind.STATEMENT, clause)
-    is_caregiver_plan = (
-        clause.relation is None
-        and clause.separator is not Separator.THEN
-        and PATTERNS["caregiver_plan"].match(clause.text)
+    is_remark = (
+        clause.relation is None and clause.separator is not Separator.THEN and PATTERNS["remark"].match(clause.text)
     )
-    if clause.relation is Relation.REASON or is_caregiver_plan:
+    if clause.relation is Relation.REASON or is_remark:
         return statement
     text = RULES.apply_rewrites("result_states", remove_lead_in(clause.text))
     command = rewrite_as_command(text, allows_past_tense=allows_past_tense)

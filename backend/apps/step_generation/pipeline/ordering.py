@@ -81,10 +81,17 @@ def group_actions(runs: list[list[Action]]) -> list[Group]:
         while runs and not is_trailing_reference(run[0]) and is_continuation(runs[0], run):
             group.main_actions += runs.pop(0)
         if not group.main_actions and groups:
-            previous = groups[-1]
-            group.main_actions = previous.main_actions if previous.relation else groups.pop().main_actions
+            group.main_actions = take_main_actions(groups, run[0])
         groups.append(group)
     return groups
+
+
+def take_main_actions(groups: list[Group], reference: Action) -> list[Action]:
+    """Return what reference positions: B in "A after B after C", and A in "A after B and before C"."""
+    if groups[-1].relation is None:
+        return groups.pop().main_actions
+    is_chained = is_trailing_reference(reference) and reference.clause.relation is groups[-1].relation
+    return groups[-1].reference_actions if is_chained else groups[-1].main_actions
 
 
 def find_action_index(actions: Sequence[Action], targets: Sequence[Action]) -> int | None:

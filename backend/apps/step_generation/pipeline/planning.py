@@ -68,7 +68,9 @@ def expand_action(action: Action, detail: Detail, actions: Sequence[Action], req
     other_actions = [other for other in actions if other is not action]
     covered_symbol_ids = {other.step.symbol_id for other in other_actions}
     covered_symbol_ids.update(*(other.activity.covered_symbol_ids for other in other_actions if other.activity))
-    catalog_steps = activity.steps if detail is Detail.FULL else activity.essential_steps
+    # The caregiver's "Turn off the Xbox" is more specific than the catalog's "Turn off the screen".
+    essential_steps = [action.step if step == activity.summary else step for step in activity.essential_steps]
+    catalog_steps = activity.steps if detail is Detail.FULL else essential_steps
     steps = [step for step in select_steps(catalog_steps, request) if step.symbol_id not in covered_symbol_ids]
     return steps if len(steps) > 1 else [action.step]
 

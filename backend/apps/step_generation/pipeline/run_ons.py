@@ -48,6 +48,8 @@ def split_noun_list(text: str) -> list[str]:
     words = text.split()
     if len(words) < MIN_UNPUNCTUATED_NOUN_COUNT or find_action_verb(words) or find_exact_activity(text):
         return []
+    if PATTERNS["noun_phrase"].match(text):
+        return []
     return words if all(get_noun_category(word) or find_exact_activity(word) for word in words) else []
 
 

@@ -9,6 +9,7 @@ from apps.step_generation.tests.helpers import parse_action_texts
         "lunch, homework, tv",
         "lunch, then tv after homework",
         "tv after lunch and homework",
+        "tv after homework after lunch",
         "lunch and homework before tv",
         "Before tv, lunch and homework",
         "After lunch he does his homework, then tv",
