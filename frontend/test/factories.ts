@@ -5,6 +5,7 @@ import type {
   Card,
   Completion,
   Learner,
+  LearnerSummary,
   LinkedDevice,
   Member,
   Routine,
@@ -52,6 +53,10 @@ export function buildLearner(overrides: Partial<Learner> = {}): Learner {
     device: null,
     ...overrides,
   };
+}
+
+export function buildLearnerSummary(overrides: Partial<LearnerSummary> = {}): LearnerSummary {
+  return { ...buildLearner(), routine_count: 0, done_count: 0, total_count: 0, current_card_text: null, ...overrides };
 }
 
 /** Builds cards with the IDs `card-1`, `card-2` and so on. */
@@ -134,7 +139,13 @@ export function buildSync(overrides: Partial<Sync> = {}): Sync {
 }
 
 export function buildLinkedDevice(overrides: Partial<LinkedDevice> = {}): LinkedDevice {
-  return { linked_at: '2027-01-01T09:00:00Z', linked_by_id: 'account-1', last_synced_at: NOW, has_voice: true, ...overrides };
+  return {
+    linked_at: '2027-01-01T09:00:00Z',
+    linked_by_id: 'account-1',
+    last_synced_at: NOW,
+    has_voice: true,
+    ...overrides,
+  };
 }
 
 export function buildMember(overrides: Partial<Member> = {}): Member {

@@ -20,8 +20,6 @@ export function normalizeCode(text: string): string {
 
 /** Returns the code in a pasted message, or null. The last match wins, since an invitation names the learner first. */
 export function findCodeInMessage(text: string, codeLength: number): string | null {
-  const isMessage = normalizeCode(text).length > 2 * codeLength;
   const groupPattern = `[A-Z0-9]{${codeLength / 2}}`;
-  const matches = isMessage ? text.match(new RegExp(`\\b${groupPattern}-?${groupPattern}\\b`, 'g')) : null;
-  return matches?.at(-1) ?? null;
+  return text.match(new RegExp(`\\b${groupPattern}-?${groupPattern}\\b`, 'g'))?.at(-1) ?? null;
 }
