@@ -1,11 +1,12 @@
-"""The schedule that Learner mode caches. Every phone polls it, so it is built without models or serializers."""
+"""The schedule that Learner mode caches. Every phone polls it, so it is built from plain rows."""
 
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import QuerySet, TextField
+from django.db.models.functions import Cast
 
 from apps.learners.models import Learner
 from apps.learners.serializers import LearnerSettingsSerializer
@@ -13,6 +14,9 @@ from apps.schedules.content import exclude_cards
 from apps.schedules.cursors import Cursor
 from apps.schedules.models import ENTRY_ORDER, Completion, ScheduleEntry
 from apps.schedules.services.repeats import SYNC_LOOKAHEAD, SYNC_LOOKBACK, materialize_window
+
+# Shared, because each new instance deep-copies its fields.
+SETTINGS_SERIALIZER = LearnerSettingsSerializer()
 
 
 def get_sync(learner: Learner, since: Cursor | None) -> dict[str, Any]:
@@ -23,22 +27,22 @@ def get_sync(learner: Learner, since: Cursor | None) -> dict[str, Any]:
     today = learner.get_today()
     materialize_window([learner])
     window = (today - SYNC_LOOKBACK, today + SYNC_LOOKAHEAD)
+    since_revision = since.sequence_number if since and since.date == today else None
     # A cursor ahead of the learner's revision means that the database was restored from a backup.
-    if since is None or since.date != today or not 0 <= since.sequence_number <= learner.revision:
-        is_full, rows = True, _read_entries(learner.entries.filter(date__range=window, snapshot__isnull=False))
-    elif since.sequence_number < learner.revision:
-        is_full, rows = (
-            False,
-            _read_entries(learner.entries.filter(date__range=window, revision__gt=since.sequence_number)),
-        )
+    is_full = since_revision is None or not 0 <= since_revision <= learner.revision
+
+    if is_full:
+        rows = _read_entries(learner.entries.filter(date__range=window, snapshot__isnull=False))
+    elif since_revision == learner.revision:
+        rows = []
     else:
-        is_full, rows = False, []
+        rows = _read_entries(learner.entries.filter(date__range=window, revision__gt=since_revision))
 
     completions = _read_completions([row["id"] for row in rows]) if rows else {}
     return {
         "cursor": str(Cursor(today, learner.revision)),
         "is_full": is_full,
-        "learner": LearnerSettingsSerializer(learner).data,
+        "learner": SETTINGS_SERIALIZER.to_representation(learner),
         "pin_hash": learner.pin_hash,
         "window_end": window[1],
         "entries": [_build_entry(row, completions[row["id"]]) for row in rows if row["snapshot__content"]],
@@ -63,8 +67,9 @@ def _read_entries(entries: QuerySet[ScheduleEntry]) -> list[Mapping[str, Any]]:
 
 
 def _read_completions(entry_ids: Sequence[UUID]) -> dict[UUID, list[dict[str, Any]]]:
+    # Casting to text skips parsing each ID into a UUID that would only be formatted again.
     rows = Completion.objects.filter(entry__in=entry_ids).values_list(
-        "entry_id", "id", "card_id", "checked_at", "undone"
+        "entry_id", Cast("id", TextField()), Cast("card_id", TextField()), "checked_at", "undone"
     )
     completions = defaultdict(list)
     for entry_id, completion_id, card_id, checked_at, undone in rows:

@@ -23,10 +23,10 @@ class CompletionInputSerializer(CompletionSerializer):
 class CompletionBatchField(serializers.ListField):
     """Leaves the items unvalidated, so that a malformed one is rejected alone."""
 
-    def run_child_validation(self, data: list[Any]) -> list[Any]:
-        if len(data) > MAX_COMPLETIONS_PER_BATCH:
+    def to_internal_value(self, data: Any) -> list[Any]:
+        if isinstance(data, list) and len(data) > MAX_COMPLETIONS_PER_BATCH:
             raise LimitExceededError(f"Send up to {MAX_COMPLETIONS_PER_BATCH} checks at a time.")
-        return data
+        return super().to_internal_value(data)
 
 
 class UploadCompletionsSerializer(serializers.Serializer):

@@ -13,8 +13,6 @@ from apps.learners.changes import EventType, lock_learner, publish_learner_chang
 from apps.schedules.models import Completion, ScheduleEntry
 from apps.schedules.services.progress import save_progress
 
-MAX_COMPLETIONS_PER_BATCH = 500
-
 
 class CompletionInput(TypedDict):
     id: UUID

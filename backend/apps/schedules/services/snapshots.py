@@ -24,7 +24,7 @@ def get_or_create_snapshot(routine: Routine) -> Snapshot:
     digest = hashlib.sha256(json.dumps(content, sort_keys=True).encode()).hexdigest()
     snapshot, is_created = Snapshot.objects.get_or_create(routine=routine, digest=digest, defaults={"content": content})
     if is_created:
-        snapshot.images.add(*routine.get_image_ids())
+        snapshot.images.add(*Image.objects.filter(id__in=routine.get_image_ids()))
     return snapshot
 
 
