@@ -29,8 +29,12 @@ export async function openLearnerMode(page: Page, caregiver: ApiClient, learnerI
   await page.waitForURL('/learner-mode');
 }
 
-export async function expectCard(page: Page, text: string): Promise<void> {
+export async function expectHeading(page: Page, text: string): Promise<void> {
   await expect(page.getByRole('heading', { name: text, exact: true })).toBeVisible();
+}
+
+export async function expectCard(page: Page, text: string): Promise<void> {
+  await expectHeading(page, text);
 }
 
 /** Repeats the press while Learner mode's double-tap guard ignores it. */
@@ -79,4 +83,15 @@ export async function dismissReward(page: Page): Promise<void> {
 /** Returns the invite code or pairing code on the screen. */
 export async function readAccessCode(page: Page): Promise<string> {
   return (await page.getByRole('img', { name: /^(Invite|Link) code:/ }).textContent())!;
+}
+
+export async function fillField(page: Page, label: string, text: string): Promise<void> {
+  await page.getByLabel(label, { exact: true }).last().fill(text);
+}
+
+/** Submits the open magic link form, and waits until the email is sent. */
+export async function requestMagicLink(page: Page, email: string): Promise<void> {
+  await fillField(page, 'Email', email);
+  await pressButton(page, 'Send link');
+  await expect(page.getByLabel('6-digit code')).toBeVisible();
 }

@@ -1,12 +1,11 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { formatTime, getZonedTime } from '@/utils/dates';
 
-import { formatTimeZoneName } from './timeZones';
+import { formatTimeZoneName, isTimeZoneSupported } from './timeZones';
 
 interface TimeZoneRowProps {
   name: string;
@@ -18,8 +17,7 @@ interface TimeZoneRowProps {
 }
 
 export function TimeZoneRow({ name, description, now, isSelected, isDisabled, onSelect }: TimeZoneRowProps): ReactNode {
-  // The server's time zone database can be newer than the phone's.
-  const isSupported = !Number.isNaN(tzOffset(name, new Date(now)));
+  const isSupported = useMemo(() => isTimeZoneSupported(name), [name]);
   return (
     <RowGroup>
       <Row

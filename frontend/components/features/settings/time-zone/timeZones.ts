@@ -12,6 +12,16 @@ export function formatTimeZoneName(name: string): string {
   return lastPart.replace(/_/g, ' ').replace('GMT-', 'UTC+').replace('GMT+', 'UTC−');
 }
 
+/** The server's time zone database can be newer than the phone's. */
+export function isTimeZoneSupported(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 function splitWords(text: string): string[] {
   const unaccentedText = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
   return unaccentedText
