@@ -73,7 +73,7 @@ if REDIS_URL:
     }
 
 AUTH_USER_MODEL = "accounts.Caregiver"
-PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+PASSWORD_HASHERS = ["apps.accounts.hashers.PasswordHasher"]
 AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
     {"NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator"},
@@ -110,6 +110,8 @@ REST_FRAMEWORK = {
     "EXCEPTION_HANDLER": "apps.core.error_handlers.handle_api_exception",
     "NUM_PROXIES": PROXY_COUNT,
     "TIME_FORMAT": "%H:%M",
+    # An error message can quote a lone surrogate from the request, which only an escape can encode.
+    "UNICODE_JSON": False,
 }
 SPECTACULAR_SETTINGS = {
     "TITLE": "Pictostep API",

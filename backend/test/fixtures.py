@@ -1,4 +1,5 @@
 import pytest
+from django.utils import timezone
 from rest_framework.test import APIClient
 
 from test.clients import create_caregiver_client, create_device_client
@@ -54,3 +55,8 @@ def device_link(learner):
 @pytest.fixture
 def device_client(device_link):
     return create_device_client(device_link)
+
+
+@pytest.fixture
+def advance_clock(time_machine):
+    return lambda duration: time_machine.move_to(timezone.now() + duration)

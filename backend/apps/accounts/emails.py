@@ -3,6 +3,7 @@ import logging
 from django.core.mail import send_mail
 from django.template.loader import render_to_string
 
+from apps.core.database import release_database_connection
 from apps.core.errors import ServiceUnavailableError
 
 logger = logging.getLogger(__name__)
@@ -21,6 +22,7 @@ def send_verification_email(*, email: str, code: str, lifetime_hours: int) -> No
 def _send_email(*, email: str, subject: str, template_name: str, context: dict[str, object]) -> None:
     text = render_to_string(f"accounts/{template_name}_email.txt", context)
     html = render_to_string(f"accounts/{template_name}_email.html", context)
+    release_database_connection()
     try:
         send_mail(subject, text, from_email=None, recipient_list=[email], html_message=html)
     except OSError as error:

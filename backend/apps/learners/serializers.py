@@ -5,7 +5,7 @@ from rest_framework import serializers
 
 from apps.core.fields import CodeField, TextField
 from apps.learners.models import MAX_TTS_RATE, MIN_TTS_RATE, NICKNAME_MAX_LENGTH, Role
-from apps.symbols.catalog import get_symbol_ids
+from apps.symbols.serializers import SymbolIdField
 
 PIN_HASH_PATTERN = r"^sha256\$[0-9a-f]{32}\$[0-9a-f]{64}$"
 
@@ -59,13 +59,8 @@ class DeviceSessionSerializer(serializers.Serializer):
 
 class LearnerProfileSerializer(serializers.Serializer):
     nickname = TextField(max_length=NICKNAME_MAX_LENGTH)
-    avatar = TextField()
+    avatar = SymbolIdField()
     time_zone = TextField()
-
-    def validate_avatar(self, avatar: str) -> str:
-        if avatar not in get_symbol_ids():
-            raise serializers.ValidationError("Choose one of the pictures.")
-        return avatar
 
     def validate_time_zone(self, time_zone: str) -> str:
         if time_zone not in get_time_zone_names():

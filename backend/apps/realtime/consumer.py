@@ -74,6 +74,8 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
             await self._close_socket(CloseCode.NOT_AUTHENTICATED)
 
     async def _authenticate_token(self, token: str) -> None:
+        self.close_timer.cancel()
+        self._start_close_timer(MAX_CONNECTION_AGE_SECONDS, CloseCode.RECONNECT)
         try:
             subscriber = await database_sync_to_async(authenticate_subscriber)(token)
             await self._subscribe_group(subscriber.own_group)
@@ -84,8 +86,6 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
         except AccessRevokedError:
             await self._close_socket(CloseCode.ACCESS_REVOKED)
         else:
-            self.close_timer.cancel()
-            self._start_close_timer(MAX_CONNECTION_AGE_SECONDS, CloseCode.RECONNECT)
             await self.send_json({"type": "authenticated"})
 
     async def _join_room(self, subscriber: Subscriber, learner_id: UUID) -> None:

@@ -31,9 +31,10 @@ VERIFICATION_LIFETIME_HOURS = 24
 def sign_up(*, email: str, password: str, display_name: str, client_address: str) -> Session:
     """Create an account. A retry with the same `email` and `password` signs in to it."""
     user = Caregiver(email=email, display_name=display_name)
-    _set_validated_password(user=user, password=password, field_name="password")
     try:
         with transaction.atomic():
+            # Hashing while a pooled connection is held bounds the number of concurrent hashes, and their memory.
+            _set_validated_password(user=user, password=password, field_name="password")
             user.save()
             token = issue_auth_token(user=user)
     except IntegrityError:

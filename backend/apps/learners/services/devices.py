@@ -71,9 +71,10 @@ def finish_last_upload(*, device_link: DeviceLink) -> None:
         device_link.delete()
 
 
-@transaction.atomic
 def report_device_status(*, device_link: DeviceLink, has_voice: bool) -> None:
-    if device_link.has_voice != has_voice:
+    if device_link.has_voice == has_voice:
+        return
+    with transaction.atomic():
         learner = lock_learner(device_link.learner_id)
         DeviceLink.objects.filter(id=device_link.id).update(has_voice=has_voice)
         publish_learner_change(learner=learner)
