@@ -1,7 +1,6 @@
 """Requests to the routine and schedule endpoints.
 
-Methods named after an HTTP verb that sends a body (post_*, put_*) return the response. The others assert success and
-return the parsed JSON.
+The post_* and put_* methods return the response. The others assert success and return the parsed JSON.
 """
 
 from uuid import uuid4

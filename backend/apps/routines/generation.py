@@ -9,9 +9,10 @@ from contextlib import contextmanager
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from django.db import connection, transaction
+from django.db import transaction
 
 from apps.accounts.models import Caregiver
+from apps.core.database import release_database_connection
 from apps.core.errors import (
     InvalidStateError,
     LimitExceededError,
@@ -76,9 +77,7 @@ def suggest_step(*, routine: Routine, requested_by: Caregiver, card_id: UUID, ca
 def _use_step_maker(requested_by: Caregiver) -> Iterator[StepMaker]:
     """Count one generation against the rate limit, and map StepGenerationError to the API's 502."""
     GENERATION_LIMIT.record_attempt(requested_by.id)
-    if not connection.in_atomic_block:
-        # Returns the connection to the pool, which slow generations would otherwise exhaust.
-        connection.close()
+    release_database_connection()
     try:
         yield get_step_maker()
     except StepGenerationError as error:
