@@ -29,7 +29,7 @@ export function CardView({ routine, speechRate, onDone }: CardViewProps): ReactN
 
   const doneButton = <LargeButton kind="done" onPress={() => onDone(routine, id)} />;
   // Two lines are reserved, so that the picture keeps its size from card to card.
-  const sentenceMinHeight = 2 * sentenceSize * SENTENCE_LINE_HEIGHT + gap;
+  const sentenceMinHeight = 2 * sentenceSize * SENTENCE_LINE_HEIGHT + 2 * gap;
 
   return (
     <>
@@ -37,7 +37,7 @@ export function CardView({ routine, speechRate, onDone }: CardViewProps): ReactN
       <View style={[styles.card, { padding: gap }, isLandscape ? { flexDirection: 'row', gap } : { paddingBottom: 0 }]}>
         <CardPicture routine={routine} label={text} onReplay={speechRate === null ? undefined : replaySpeech} />
         <View style={isLandscape && styles.fill}>
-          <View style={[styles.sentence, { minHeight: sentenceMinHeight, paddingVertical: gap / 2 }]}>
+          <View style={[styles.sentence, { minHeight: sentenceMinHeight, paddingVertical: gap }]}>
             <Sentence role="heading">{text}</Sentence>
           </View>
           {isLandscape && doneButton}

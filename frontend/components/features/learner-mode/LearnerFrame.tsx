@@ -11,8 +11,8 @@ import { createStyleHook } from '@/hooks/useColors';
 import { LockButton } from './LockButton';
 import { useLearnerLayout } from './useLearnerLayout';
 
-/** The header has a fixed height, so that nothing moves when Undo appears. */
-const HEADER_HEIGHT = 56;
+/** The header is always taller than Undo, so that nothing moves when Undo appears. */
+const HEADER_MIN_HEIGHT = 56;
 const HEADER_MAX_FONT_SCALE = 1.2;
 
 interface LearnerFrameProps {
@@ -78,7 +78,7 @@ export function LearnerFrame({
 const useStyles = createStyleHook((colors) => ({
   frame: { flex: 1, backgroundColor: colors.background, overflow: 'hidden' },
   rewardFrame: { backgroundColor: colors.rewardBackground },
-  header: { height: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  header: { minHeight: HEADER_MIN_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   titles: { flex: 1 },
   undoButton: {
     height: 48,

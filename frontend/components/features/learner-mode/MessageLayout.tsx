@@ -21,9 +21,9 @@ interface MessageLayoutProps {
   children?: ReactNode;
 }
 
-/** A heading, a picture that takes the remaining room and scales in once, and content below it. */
+/** A heading, a picture that takes the remaining room and scales in once, and further content. */
 export function MessageLayout({ heading, renderPicture, children }: MessageLayoutProps): ReactNode {
-  const { gap, tileSize } = useLearnerLayout();
+  const { gap, tileSize, isLandscape } = useLearnerLayout();
   const isMotionReduced = useReducedMotion();
   const maxPictureSize = tileSize * PICTURE_SIZE_IN_TILES;
   const [pictureSize, setPictureSize] = useState(maxPictureSize);
@@ -37,17 +37,35 @@ export function MessageLayout({ heading, renderPicture, children }: MessageLayou
     progress.set(withSpring(1, { ...springConfig, reduceMotion: ReduceMotion.Never }));
   }, [progress]);
 
+  const headingText = (
+    <Sentence role="heading" scale={1.15} maxFontSizeMultiplier={1.2}>
+      {heading}
+    </Sentence>
+  );
+  const picture = (
+    <Animated.View
+      onLayout={({ nativeEvent: { layout } }) => setPictureSize(Math.min(layout.width, layout.height))}
+      style={[styles.picture, isLandscape ? { width: maxPictureSize } : { height: maxPictureSize }, animatedStyle]}
+    >
+      {renderPicture(pictureSize)}
+    </Animated.View>
+  );
+
+  if (isLandscape) {
+    return (
+      <View style={[styles.message, { flexDirection: 'row', gap: gap * 2 }]}>
+        {picture}
+        <View style={[styles.message, { maxWidth: maxPictureSize, gap }]}>
+          {headingText}
+          {children}
+        </View>
+      </View>
+    );
+  }
   return (
     <View style={[styles.message, { gap: gap * 1.25 }]}>
-      <Sentence role="heading" scale={1.15} maxFontSizeMultiplier={1.2}>
-        {heading}
-      </Sentence>
-      <Animated.View
-        onLayout={({ nativeEvent: { layout } }) => setPictureSize(Math.min(layout.width, layout.height))}
-        style={[styles.picture, { height: maxPictureSize }, animatedStyle]}
-      >
-        {renderPicture(pictureSize)}
-      </Animated.View>
+      {headingText}
+      {picture}
       {children}
     </View>
   );

@@ -17,16 +17,24 @@ export interface StripItem {
 
 interface StripTileProps extends Omit<StripItem, 'id'> {
   isCurrent: boolean;
+  isFaded: boolean;
   tileSize: number;
 }
 
-const StripTile = memo(function StripTile({ source, label, isDone, isCurrent, tileSize }: StripTileProps): ReactNode {
+const StripTile = memo(function StripTile({
+  source,
+  label,
+  isDone,
+  isCurrent,
+  isFaded,
+  tileSize,
+}: StripTileProps): ReactNode {
   const styles = useStyles();
   const size = isCurrent ? getCurrentTileSize(tileSize) : tileSize;
   const pendingStatus = isCurrent ? 'now' : 'later';
   return (
     <View accessible role="img" aria-label={`${label}, ${isDone ? 'done' : pendingStatus}`}>
-      <PictureTile source={source} size={size} color="stripTile" isDone={isDone} />
+      <PictureTile source={source} size={size} color="stripTile" isDone={isDone} isFaded={isFaded} />
       {isCurrent && <View style={[styles.outline, { borderRadius: size / 4 }]} />}
     </View>
   );
@@ -73,7 +81,13 @@ export function PictureStrip({
       contentContainerStyle={[styles.tiles, isCentered && styles.centeredTiles]}
     >
       {items.map(({ id, ...item }, index) => (
-        <StripTile key={id} {...item} isCurrent={index === currentIndex} tileSize={tileSize} />
+        <StripTile
+          key={id}
+          {...item}
+          isCurrent={index === currentIndex}
+          isFaded={item.isDone && currentIndex !== -1}
+          tileSize={tileSize}
+        />
       ))}
     </ScrollView>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CheckBadge } from '@/components/ui/CheckBadge';
 import type { ColorName } from '@/constants/colors';
+import { radius } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
 
 import { Picture, type PictureSource } from './Picture';
@@ -14,6 +15,7 @@ interface PictureTileProps {
   variant?: 'card' | 'reward';
   color?: ColorName;
   isDone?: boolean;
+  isFaded?: boolean;
 }
 
 export const PictureTile = memo(function PictureTile({
@@ -22,18 +24,19 @@ export const PictureTile = memo(function PictureTile({
   variant = 'card',
   color = variant === 'reward' ? 'pictureTileReward' : 'pictureTile',
   isDone = false,
+  isFaded = isDone,
 }: PictureTileProps): ReactNode {
   const colors = useColors();
   const tileStyle = {
     width: size,
     height: size,
-    borderRadius: variant === 'reward' ? size / 2 : size / 4,
-    backgroundColor: colors[isDone ? 'pictureTileDone' : color],
+    borderRadius: variant === 'reward' ? size / 2 : Math.min(size / 4, radius.learnerCard),
+    backgroundColor: colors[isFaded ? 'pictureTileDone' : color],
   };
   return (
     <View aria-hidden style={{ width: size }}>
       <View style={[styles.tile, tileStyle]}>
-        <View style={[StyleSheet.absoluteFill, isDone && styles.faded]}>
+        <View style={[StyleSheet.absoluteFill, isFaded && styles.faded]}>
           <Picture source={source} />
         </View>
       </View>
