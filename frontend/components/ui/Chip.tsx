@@ -14,10 +14,20 @@ interface ChipProps {
   icon?: IconName;
   symbolId?: string;
   variant?: 'outlined' | 'filled' | 'selected';
+  /** Shares its line of a ChipGroup with the other wide chips. */
+  isWide?: boolean;
   isDisabled?: boolean;
 }
 
-export function Chip({ label, onPress, icon, symbolId, variant = 'outlined', isDisabled }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  symbolId,
+  variant = 'outlined',
+  isWide,
+  isDisabled,
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const isSelected = variant === 'selected';
   return (
@@ -25,7 +35,7 @@ export function Chip({ label, onPress, icon, symbolId, variant = 'outlined', isD
       aria-label={isSelected ? `${label}, selected` : label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.chip, styles[variant]]}
+      style={[styles.chip, styles[variant], isWide && styles.wide]}
     >
       {icon && <Icon name={icon} size={18} color="accent" />}
       {symbolId !== undefined && <SymbolImage symbolId={symbolId} size={24} />}
@@ -50,5 +60,6 @@ const useStyles = createStyleHook((colors) => ({
   outlined: { borderColor: colors.separator },
   filled: { borderColor: colors.surface, backgroundColor: colors.surface },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  wide: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.tiny },
   label: { flexShrink: 1 },
 }));
