@@ -44,7 +44,7 @@ export function ProgressBoard(props: HeatmapProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  board: { paddingHorizontal: 0, paddingBottom: HEATMAP_INSET },
+  board: { gap: 16, paddingHorizontal: 0, paddingBottom: HEATMAP_INSET },
   statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap, paddingHorizontal: spacing.card },
   statistic: { flexGrow: 1 },
 });

@@ -15,26 +15,20 @@ import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/layout';
 import { getErrorMessage } from '@/services/api/errors';
 import type { ProgressRoutine } from '@/services/api/generated';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsOffline } from '@/store/selectors';
 
 import { sumProgress } from './progressTotals';
 
 function RoutineChecks({ date, entryId }: { date: string; entryId: string }): ReactNode {
   const { entries, query } = useDayEntries(date);
+  const isOffline = useAppSelector(selectIsOffline);
   const entry = entries?.filter(isApprovedEntry).find(({ id }) => id === entryId);
-  if (!entry && !query.error) return <Skeleton rowCount={1} />;
-  return (
-    <View style={styles.checks}>
-      {entry ? (
-        <CardChecklist entry={entry} />
-      ) : (
-        <Notice
-          tone="error"
-          message={getErrorMessage(query.error)}
-          actions={[{ label: 'Try again', onPress: query.refetch }]}
-        />
-      )}
-    </View>
-  );
+  if (entry) return <CardChecklist entry={entry} />;
+  if (isOffline) return <Notice icon="cloud-offline" message="Check times show when you’re back online." />;
+  if (!query.error) return <Skeleton rowCount={1} />;
+  const retryAction = { label: 'Try again', onPress: query.refetch };
+  return <Notice tone="error" message={getErrorMessage(query.error)} actions={[retryAction]} />;
 }
 
 interface ProgressRoutineCardProps {
@@ -67,7 +61,11 @@ export function ProgressRoutineCard({ date, routine, isExpanded, onToggle }: Pro
           }
         />
       </Touchable>
-      {isExpanded && <RoutineChecks date={date} entryId={routine.entry_id} />}
+      {isExpanded && (
+        <View style={styles.checks}>
+          <RoutineChecks date={date} entryId={routine.entry_id} />
+        </View>
+      )}
     </Surface>
   );
 }

@@ -75,8 +75,8 @@ function RewardRow({ entry }: { entry: ApprovedEntry }): ReactNode {
       marker={<Icon name={isEarned ? 'star' : 'star-outline'} size={22} color={isEarned ? 'warningText' : 'outline'} />}
       picture={reward}
       variant="reward"
-      text={reward.text || 'Reward'}
-      detail={isEarned ? 'Earned' : undefined}
+      text={reward.text}
+      detail={isEarned ? 'Earned' : 'Reward'}
     />
   );
 }

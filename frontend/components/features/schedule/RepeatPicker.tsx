@@ -66,7 +66,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    borderWidth: 1,
+    borderWidth: 1.5,
     borderColor: colors.background,
     backgroundColor: colors.surface,
   },

@@ -59,7 +59,7 @@ export function ReuseScreen(): ReactNode {
             <>
               <OfflineNotice />
               <Text variant="caption" color="textSecondary" isCentered>
-                The same cards and reward, with all checks cleared.
+                The same cards, with all checks cleared.
               </Text>
             </>
           ) : null

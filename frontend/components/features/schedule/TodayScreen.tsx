@@ -77,11 +77,13 @@ export function TodayScreen(): ReactNode {
               <Chip
                 label="Reuse past routine"
                 icon="repeat"
+                isWide
                 onPress={() => router.navigate(`/learner/${learner.id}/reuse?date=${date}`)}
               />
               <Chip
                 label="Link learner phone"
                 icon="phone-portrait-outline"
+                isWide
                 onPress={() => router.navigate(`/learner/${learner.id}/link-phone`)}
               />
             </ChipGroup>
