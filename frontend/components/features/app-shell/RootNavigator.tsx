@@ -42,7 +42,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="(account)" options={{ animation: 'fade' }} />
           </Stack.Protected>
           <Stack.Protected guard={mode === 'caregiver' || mode === 'linkedEditing'}>
-            <Stack.Screen name="learner/[learnerId]" />
+            <Stack.Screen name="learner" />
           </Stack.Protected>
         </Stack>
       </LinkedPhoneLock>
