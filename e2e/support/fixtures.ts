@@ -16,6 +16,8 @@ async function prepareContext(context: BrowserContext, server: ApiServer) {
   const uncaughtErrors: string[] = [];
   context.on('weberror', (webError) => uncaughtErrors.push(webError.error().message));
   await context.addInitScript((apiUrl) => (window.pictostepApiUrl = apiUrl), server.url);
+  // A phone has the sounds in its bundle, so they must load in an offline context too.
+  await context.route(/\.wav/, (route) => route.fulfill({ path: 'frontend/assets/sounds/done.wav' }));
   return uncaughtErrors;
 }
 

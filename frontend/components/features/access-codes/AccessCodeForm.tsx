@@ -11,7 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { typography } from '@/constants/typography';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 
-import { findCodeInMessage, normalizeCode } from './accessCodes';
+import { findCodeInMessage, normalizeCode, splitCode } from './accessCodes';
 
 interface AccessCodeFormProps {
   label: string;
@@ -46,6 +46,7 @@ export function AccessCodeForm({
         label={label}
         value={field.value}
         error={fieldState.error?.message}
+        placeholder={splitCode('•'.repeat(codeLength)).join(' ')}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -70,7 +71,7 @@ const styles = StyleSheet.create({
     minHeight: 64,
     fontFamily: typography.heading.fontFamily,
     fontSize: typography.heading.fontSize,
-    letterSpacing: 4,
+    letterSpacing: 2,
     textAlign: 'center',
   },
 });

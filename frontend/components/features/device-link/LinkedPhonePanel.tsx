@@ -37,7 +37,7 @@ export function LinkedPhonePanel({ onReplace }: { onReplace: () => void }): Reac
           {TITLE}
         </Text>
         <Text color="textSecondary" isCentered style={styles.message}>
-          {`Routines you approve appear on ${isOnLinkedPhone ? 'this' : `${learner.nickname}’s`} phone by themselves.`}
+          {`Approved routines now appear on ${isOnLinkedPhone ? 'this' : `${learner.nickname}’s`} phone.`}
         </Text>
       </View>
       <VoiceNotice />
@@ -65,5 +65,5 @@ export function LinkedPhonePanel({ onReplace }: { onReplace: () => void }): Reac
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: spacing.small, paddingVertical: spacing.screen },
-  message: { maxWidth: 280 },
+  message: { maxWidth: 320 },
 });

@@ -16,7 +16,9 @@ export function LinkedPhonePicture({ avatar }: { avatar: string }): ReactNode {
         <Avatar symbolId={avatar} size={46} />
         <View style={styles.doneButton} />
       </View>
-      <CheckBadge size={44} />
+      <View style={styles.badgeAnchor}>
+        <CheckBadge size={40} />
+      </View>
     </View>
   );
 }
@@ -42,6 +44,7 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.onPictureTile,
     backgroundColor: colors.pictureTileWhite,
   },
+  badgeAnchor: { position: 'absolute', inset: spacing.small },
   speaker: { width: 18, height: 4, borderRadius: radius.round, backgroundColor: colors.onPictureTile },
   doneButton: { width: 44, height: 14, borderRadius: radius.round, backgroundColor: colors.success },
 }));
