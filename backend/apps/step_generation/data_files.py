@@ -42,8 +42,11 @@ class RuleSet:
         return re.compile(source.replace("\n", ""), re.IGNORECASE | re.MULTILINE)
 
     def apply_rewrites(self, name: str, text: str) -> str:
+        text = collapse_spaces(text)
         for pattern, replacement in self.rewrites[name]:
-            text = collapse_spaces(pattern.sub(replacement, text))
+            text, match_count = pattern.subn(replacement, text)
+            if match_count:
+                text = collapse_spaces(text)
         return text
 
     def find_first_rewrite(self, name: str, text: str) -> str | None:

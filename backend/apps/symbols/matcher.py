@@ -65,8 +65,9 @@ class SymbolIndex:
         self.corrector = SpellingCorrector(text for symbol in symbols for text in (symbol.label, *symbol.keywords))
         # Never read as the start of a longer word: "off" is not "officer".
         self.complete_words = STOP_WORDS.union(GENERAL_TERMS, *(split_words(symbol.label) for symbol in symbols))
+        self.symbols_by_id = {symbol.id: index_symbol(symbol) for symbol in symbols}
         symbols_by_term = defaultdict(list)
-        for symbol in map(index_symbol, symbols):
+        for symbol in self.symbols_by_id.values():
             for term in symbol.all_terms:
                 symbols_by_term[term].append(symbol)
         self.symbols_by_term = dict(symbols_by_term)
@@ -147,3 +148,11 @@ def choose_symbol(text: str) -> str:
     fallback_symbol_id = FALLBACK_SYMBOL_IDS.get(" ".join(split_words(text)[:2]), FALLBACK_SYMBOL_ID)
     scores = {fallback_symbol_id: MIN_AUTOMATIC_SCORE} | get_symbol_index().score_symbols(text)
     return max(scores, key=lambda symbol_id: scores[symbol_id])
+
+
+def find_exact_action_symbol(text: str) -> str | None:
+    """Return the best symbol for text if it is an action symbol that accounts for every specific word."""
+    symbol_id = choose_symbol(text)
+    specific_terms = set(extract_terms(text)) - GENERAL_TERMS
+    symbol = get_symbol_index().symbols_by_id[symbol_id]
+    return symbol_id if symbol.is_action and specific_terms and specific_terms <= symbol.all_terms else None

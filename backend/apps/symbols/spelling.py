@@ -14,6 +14,7 @@ from apps.symbols.english import STOP_WORDS, SYNONYMS, get_lemmas, split_words
 # pyspellchecker assigns this count to words that its corpus lacks, such as "shool" and "bruch".
 UNATTESTED_WORD_COUNT = 50
 MIN_CORRECTED_LENGTH = 3
+MIN_LENGTH_FOR_KEY_ERROR = 5
 MIN_LENGTH_FOR_TWO_EDITS = 6
 MIN_LENGTH_FOR_ANY_EDIT = 7
 KEYBOARD_ROWS = "qwertyuiop asdfghjkl zxcvbnm"
@@ -36,7 +37,7 @@ def get_phonetic_key(word: str) -> str:
 
 
 def is_adjacent_key_error(typo: str, word: str) -> bool:
-    if len(typo) != len(word):
+    if len(typo) != len(word) or len(word) < MIN_LENGTH_FOR_KEY_ERROR:
         return False
     pairs = [typed + intended for typed, intended in zip(typo, word, strict=True) if typed != intended]
     return all(pair in KEYBOARD_ROWS or pair[::-1] in KEYBOARD_ROWS for pair in pairs)

@@ -1,6 +1,5 @@
 """Stage 6: turn phrases into actions, each with a card of its own and the activity that it names."""
 
-from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
@@ -16,11 +15,9 @@ from apps.step_generation.pipeline.segmentation import Clause, Relation, Separat
 from apps.step_generation.pipeline.vocabulary import DETERMINERS, NOUN_TEMPLATES, PATTERNS, RULES, get_noun_category
 from apps.step_generation.pipeline.wording import adapt_wording, format_card_text
 from apps.step_generation.step_maker import Step
-from apps.step_generation.validation import create_step
+from apps.step_generation.validation import MIN_STEP_COUNT, create_step
 from apps.symbols.english import get_lemmas
 from apps.symbols.matcher import choose_symbol
-
-MIN_LIST_ACTION_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -41,27 +38,45 @@ class Request:
 
 
 def resolve_actions(phrases: Sequence[Phrase]) -> list[Action]:
-    """An unrecognized noun phrase is an action only in a list of recognized ones."""
-    resolved = [resolve_action(phrase) for phrase in phrases]
-    action_counts = Counter(action.clause.sentence_index for action in resolved if action)
+    recognized = [resolve_action(phrase) for phrase in phrases]
     actions = []
-    for index, (phrase, action) in enumerate(zip(phrases, resolved, strict=True)):
-        if action:
+    for index, phrase in enumerate(phrases):
+        if action := recognized[index]:
             actions.append(action)
-        elif is_possible_list_item(phrase):
-            is_in_sequence = any(resolved[:index]) and (
-                any(resolved[index:]) or phrase.clause.separator is Separator.THEN
-            )
-            if is_in_sequence or action_counts[phrase.clause.sentence_index] >= MIN_LIST_ACTION_COUNT:
-                actions.append(Action(create_noun_step(phrase.text), None, phrase.clause))
+        elif is_possible_list_item(phrase) and is_in_list(index, phrases, recognized):
+            actions.append(Action(create_noun_step(phrase.text), None, phrase.clause))
+        elif is_in_sequence(phrase) and (activities := find_mentioned_activities(phrase.text)):
+            actions.append(create_summary_action(activities[0], phrase))
     return actions
+
+
+def is_in_list(index: int, phrases: Sequence[Phrase], recognized: Sequence[Action | None]) -> bool:
+    """Return True if phrases[index] is between actions, follows one with "then", or is in a list with one."""
+    clause = phrases[index].clause
+    if any(recognized[:index]) and (any(recognized[index:]) or clause.separator is Separator.THEN):
+        return True
+    list_items = [
+        action
+        for phrase, action in zip(phrases, recognized, strict=True)
+        if phrase.clause.sentence_index == clause.sentence_index and phrase.kind is not PhraseKind.STATEMENT
+    ]
+    return len(list_items) >= MIN_STEP_COUNT and any(list_items)
+
+
+def is_in_sequence(phrase: Phrase) -> bool:
+    """Return True if an ordering word applies to phrase: "before the bus comes", "then there is a story"."""
+    clause = phrase.clause
+    is_joined_noun = phrase.kind is PhraseKind.NOUN and (clause.separator is Separator.AND or clause.relation)
+    return bool(
+        clause.position or clause.relation is Relation.BEFORE or clause.separator is Separator.THEN or is_joined_noun
+    )
 
 
 def resolve_action(phrase: Phrase) -> Action | None:
     if phrase.kind is PhraseKind.COMMAND:
         return resolve_command(phrase)
     if phrase.kind is PhraseKind.STATEMENT:
-        return resolve_statement(phrase)
+        return None
     if command := RULES.find_first_rewrite("implied_verbs", phrase.text):
         return resolve_command(replace(phrase, text=command))
     if activity := find_exact_activity(phrase.text):
@@ -69,14 +84,6 @@ def resolve_action(phrase: Phrase) -> Action | None:
     activity = find_activity(phrase.text, has_verb=False)
     is_recognized = activity or apply_noun_template(phrase.text)
     return Action(create_noun_step(phrase.text), activity, phrase.clause) if is_recognized else None
-
-
-def resolve_statement(phrase: Phrase) -> Action | None:
-    """A statement is an action only as part of a sequence: "before the bus comes", "then there is a story"."""
-    if phrase.clause.relation is not Relation.BEFORE and phrase.clause.separator is not Separator.THEN:
-        return None
-    activities = find_mentioned_activities(phrase.text)
-    return create_summary_action(activities[0], phrase) if activities else None
 
 
 def create_noun_step(noun_phrase: str) -> Step:
@@ -90,7 +97,8 @@ def is_possible_list_item(phrase: Phrase) -> bool:
     if phrase.kind is not PhraseKind.NOUN or phrase.clause.is_heading or PATTERNS["aside"].search(phrase.text):
         return False
     is_event = phrase.clause.relation is not None and " " in phrase.text and phrase.text.endswith("s")
-    return not is_event and "ADJ" not in get_lemmas(phrase.text)
+    lemmas = get_lemmas(phrase.text)
+    return not is_event and ("ADJ" not in lemmas or "NOUN" in lemmas)
 
 
 def create_summary_action(activity: Activity, phrase: Phrase) -> Action:

@@ -80,11 +80,17 @@ def load_alias_index() -> dict[frozenset[str], Activity]:
     return dict(sorted(index.items(), key=lambda item: (-len(item[0] - GENERIC_TERMS), -len(item[0]))))
 
 
+@cache
+def load_aliases_by_specific_terms() -> dict[frozenset[str], list[frozenset[str]]]:
+    aliases: dict[frozenset[str], list[frozenset[str]]] = {}
+    for alias in load_alias_index():
+        aliases.setdefault(alias - GENERIC_TERMS, []).append(alias)
+    return aliases
+
+
 def find_activity_by_terms(terms: set[str]) -> Activity | None:
-    specific_terms = terms - GENERIC_TERMS
-    if len(specific_terms) > MAX_ALIAS_TERM_COUNT:
-        return None
-    return next((activity for alias, activity in load_alias_index().items() if specific_terms <= alias <= terms), None)
+    aliases = load_aliases_by_specific_terms().get(frozenset(terms) - GENERIC_TERMS, [])
+    return next((load_alias_index()[alias] for alias in aliases if alias <= terms), None)
 
 
 def find_exact_activity(text: str) -> Activity | None:

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
+from itertools import dropwhile
 
 from apps.step_generation.pipeline.activities import find_exact_activity
 from apps.step_generation.pipeline.segmentation import Clause, Relation, Separator
@@ -53,10 +54,12 @@ def is_description_continued(clause: Clause, previous: Phrase) -> bool:
     """Return True for "hides" in "he gets upset and hides"."""
     is_description = previous.kind is PhraseKind.STATEMENT and bool(PATTERNS["subject"].match(previous.text))
     is_joined = clause.separator <= Separator.COMMA and not clause.relation and not previous.clause.relation
+    if not (is_description and is_joined):
+        return False
     words = clause.text.split()
     is_inflected_verb = find_action_verb(words) not in {None, words[0]}
     is_request = remove_lead_in(clause.text) != clause.text or find_exact_activity(clause.text)
-    return is_description and is_joined and is_inflected_verb and not is_request
+    return is_inflected_verb and not is_request
 
 
 def parse_clause(clause: Clause, *, allows_past_tense: bool) -> Phrase:
@@ -86,23 +89,28 @@ def remove_lead_in(text: str) -> str:
     if len(words) > 1 and is_adverb(words[0]):
         return remove_lead_in(" ".join(words[1:]))
     for match in PATTERNS["lead_in"].finditer(text):
-        remainder = remove_lead_in(text[match.end() :])
-        if find_action_verb(remainder.split()) and not PATTERNS["inanimate_subject"].match(text[: match.start()]):
-            return remainder
-    if match_request := PATTERNS["request"].match(text):
-        return remove_lead_in(text[match_request.end() :])
+        remainder = text[match.end() :]
+        starts_with_verb = find_action_verb(list(dropwhile(is_adverb, remainder.split())))
+        if starts_with_verb and not PATTERNS["inanimate_subject"].match(text[: match.start()]):
+            return remove_lead_in(remainder)
+    request = PATTERNS["request"].match(text)
+    # In "bedtime routine for Emma", the opening is the activity itself.
+    if request and not find_exact_activity(request[0]):
+        return remove_lead_in(text[request.end() :])
     return text
 
 
 def rewrite_as_command(text: str, *, allows_past_tense: bool) -> str | None:
     if match := PATTERNS["assistant_action"].match(text):
-        command = conjugate_imperative(match["action"], allows_past_tense=False)
+        command = conjugate_imperative(match["action"], has_subject=True, allows_past_tense=False)
         return f"let {match['assistant']} {command}" if command else None
-    predicate = remove_subject(text)
-    if predicate is None and " " not in text and is_noun_item(text):
+    if " " not in text and is_noun_item(text):
         return None
-    predicate = PATTERNS["auxiliary"].sub("", predicate or text)
-    return rewrite_passive(predicate) or conjugate_imperative(predicate, allows_past_tense=allows_past_tense)
+    predicate = remove_subject(text)
+    verb_phrase = PATTERNS["auxiliary"].sub("", predicate or text)
+    return rewrite_passive(verb_phrase) or conjugate_imperative(
+        verb_phrase, has_subject=predicate is not None, allows_past_tense=allows_past_tense
+    )
 
 
 def is_noun_item(word: str) -> bool:
@@ -121,11 +129,11 @@ def remove_subject(text: str) -> str | None:
     return None if is_common_noun and not PATTERNS["learner_reference"].search(text) else text[match.end() :]
 
 
-def conjugate_imperative(predicate: str, *, allows_past_tense: bool) -> str | None:
+def conjugate_imperative(predicate: str, *, has_subject: bool, allows_past_tense: bool) -> str | None:
     words = predicate.split()
     if len(words) > 1 and is_adverb(words[0]):
         words = [*words[1:], words[0]]
-    verb = find_action_verb(words)
+    verb = find_action_verb(words, has_subject=has_subject)
     if verb is None:
         return None
     is_past_tense = words[0].lower() != verb and not words[0].lower().endswith(("s", "ing"))

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 from apps.step_generation.data_files import load_data_file
-from apps.step_generation.pipeline.activities import Activity, find_exact_activity
+from apps.step_generation.pipeline.activities import Activity, find_exact_activity, find_mentioned_activities
 from apps.step_generation.pipeline.segmentation import Clause, Relation, Separator
 from apps.step_generation.pipeline.vocabulary import PARTICLES, PATTERNS, WORD_CLASSES, find_action_verb
 from apps.symbols.english import extract_terms
@@ -38,7 +38,7 @@ def split_exclusions(clauses: Sequence[Clause]) -> tuple[list[Clause], list[Excl
     phrases: list[str] = []
     negated_clause: Clause | None = None
     for clause in clauses:
-        phrase = find_negated_phrase(clause)
+        phrase = None if is_request_by_complaint(clause, clauses) else find_negated_phrase(clause)
         if phrase is None and negated_clause and is_negation_continued(clause, negated_clause):
             phrase = clause.text
         if phrase is not None:
@@ -54,6 +54,16 @@ def split_exclusions(clauses: Sequence[Clause]) -> tuple[list[Clause], list[Excl
 
 def create_exclusion(phrase: str) -> Exclusion:
     return Exclusion(frozenset(extract_terms(phrase)) - IGNORED_TERMS, find_exact_activity(phrase))
+
+
+def is_request_by_complaint(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """Return True for "he never brushes his teeth" when no other clause names an activity."""
+    if not PATTERNS["complaint"].search(clause.text):
+        return False
+    other_activities = (
+        activity for other in clauses if other is not clause for activity in find_mentioned_activities(other.text)
+    )
+    return all(activity.is_setting and not activity.is_composite for activity in other_activities)
 
 
 def find_negated_phrase(clause: Clause) -> str | None:

@@ -11,6 +11,7 @@ from apps.symbols.english import split_words
 from apps.symbols.spelling import SpellingCorrector
 
 PUNCTUATION_REPLACEMENTS = str.maketrans({"\u2018": "'", "\u2019": "'", "\u2013": " - ", "\u2014": " - ", "\r": "\n"})
+WORD_PATTERN = re.compile(r"[^\W\d_]+(?:'\w+)?")
 BULLETS = "\u2022\u00b7\u2023"
 MIN_KNOWN_WORD_RATIO = 0.5
 MIN_JOINED_WORD_LENGTH = 3
@@ -28,7 +29,7 @@ def get_spelling_corrector() -> SpellingCorrector:
 def normalize_text(situation: str) -> str:
     text = replace_symbols(situation)
     text = RULES.apply_rewrites("shorthand", text.lower() if text.isupper() or text.istitle() else text)
-    text = re.sub(r"[^\W\d_]+(?:'\w+)?", lambda match: normalize_word(match[0]), replace_list_markers(text))
+    text = WORD_PATTERN.sub(normalize_word, replace_list_markers(text))
     for name in ("separators", "fixed_pairs", "noise", "structure"):
         text = RULES.apply_rewrites(name, text)
     return resolve_dependent_pronouns(text)
@@ -60,17 +61,24 @@ def replace_list_markers(text: str) -> str:
     return text.lstrip(": ")
 
 
-def normalize_word(word: str) -> str:
-    """Correct typos and omitted spaces, and lowercase vocabulary words. Other words, such as names, keep their case."""
+def normalize_word(match: re.Match[str]) -> str:
+    """Correct typos and lowercase vocabulary words. Other words keep their case; names and acronyms, their spelling."""
     corrector = get_spelling_corrector()
-    corrected_word = corrector.correct_word(word.lower())
-    if corrected_word in corrector.word_counts:
-        return corrected_word
-    if not corrector.is_known_word(corrected_word):
-        for index in range(MIN_JOINED_WORD_LENGTH, len(corrected_word) - 1):
-            first_word, second_word = corrected_word[:index], corrected_word[index:]
-            if first_word in ACTION_VERBS and second_word in corrector.word_counts:
-                return f"{first_word} {second_word}"
+    word = match[0].lower()
+    is_name = match[0][0].isupper() and match.string[: match.start()].rstrip(" ")[-1:].islower()
+    if not is_name:
+        word = corrector.correct_word(word)
+    if word in corrector.word_counts:
+        return word
+    return match[0] if is_name or corrector.is_known_word(word) else split_joined_words(match[0])
+
+
+def split_joined_words(word: str) -> str:
+    """Restore the space after a verb: "washhands"."""
+    for index in range(MIN_JOINED_WORD_LENGTH, len(word) - 1):
+        verb, remainder = word[:index].lower(), word[index:].lower()
+        if verb in ACTION_VERBS and remainder in get_spelling_corrector().word_counts:
+            return f"{verb} {remainder}"
     return word
 
 

@@ -8,6 +8,7 @@ from apps.step_generation.step_maker import Step
 
 
 def refine_pictures(steps: Sequence[Step]) -> list[Step]:
-    activity = find_similar_activity(steps)
+    has_bare_verb = any(" " not in step.text for step in steps)
+    activity = find_similar_activity(steps) if has_bare_verb else None
     symbol_ids_by_verb = {step.text.split()[0]: step.symbol_id for step in reversed(activity.steps)} if activity else {}
     return [replace(step, symbol_id=symbol_ids_by_verb.get(step.text, step.symbol_id)) for step in steps]

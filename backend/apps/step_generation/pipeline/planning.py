@@ -22,10 +22,18 @@ def plan_steps(request: Request) -> list[Step]:
     main_actions = [action for action in actions if action.clause.relation is not Relation.INCLUDING]
     steps = expand_actions(main_actions, request)
     if len(steps) < MIN_STEP_COUNT and (topics := remove_excluded_actions(request.topics, request)):
-        main_actions = topics
-        steps = expand_actions(topics, request)
+        main_actions = apply_topics(main_actions, topics)
+        steps = expand_actions(main_actions, request)
     additions = [action for action in actions if all(action.clause != other.clause for other in main_actions)]
     return insert_additions(steps, additions, main_actions)
+
+
+def apply_topics(actions: list[Action], topics: list[Action]) -> list[Action]:
+    """Put each topic in the position of the action that mentions it. If none does, the topics are the routine."""
+    topics_by_clause = {topic.clause: topic for topic in topics}
+    if any(action.clause in topics_by_clause for action in actions):
+        return [topics_by_clause.get(action.clause, action) for action in actions]
+    return topics
 
 
 def merge_synonymous_actions(actions: list[Action]) -> list[Action]:

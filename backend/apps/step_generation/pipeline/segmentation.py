@@ -62,7 +62,9 @@ def split_sentence(sentence: str, sentence_index: int) -> list[Clause]:
         pending = extract_position(replace(pending, text=sentence[start : match.start()].strip(" -.")))
         start = match.end()
         if pending.text:
-            first_text, *other_texts = split_run_on(pending.text, is_subordinate=pending.relation is not None)
+            opening_clause = clauses[-1] if clauses and pending.separator is Separator.AND else pending
+            is_subordinate = bool(pending.relation or opening_clause.relation)
+            first_text, *other_texts = split_run_on(pending.text, is_subordinate=is_subordinate)
             clauses.append(replace(pending, text=first_text))
             clauses += [extract_position(Clause(text, sentence_index, Separator.COMMA)) for text in other_texts]
             pending = Clause(sentence_index=sentence_index)

@@ -11,7 +11,7 @@ from apps.step_generation.pipeline.activities import (
 )
 from apps.step_generation.pipeline.planning import plan_steps, remove_excluded_actions, select_steps
 from apps.step_generation.step_maker import FailureReason, Step, StepGenerationError
-from apps.step_generation.validation import create_step, is_duplicate_text
+from apps.step_generation.validation import MIN_STEP_COUNT, create_step, is_duplicate_text
 from apps.symbols.catalog import FALLBACK_SYMBOL_ID
 
 
@@ -58,14 +58,12 @@ def generate_candidates(request: Request, cards: ExistingCards) -> Iterator[Step
 
 
 def find_related_activities(request: Request, cards: ExistingCards) -> list[Activity]:
-    """Return the activities that the cards resemble or the situation names, the last in the routine first."""
+    """Return the activities that the situation names or the cards resemble, the most relevant first."""
     actions = remove_excluded_actions([*request.topics, *request.actions], request)
-    named_activities = [*(action.activity for action in reversed(actions)), *reversed(cards.activities)]
-    activities = [activity for activity in (find_similar_activity(cards.steps), *named_activities) if activity]
-    if activities or len(cards.texts) != 1:
-        return activities
-    return [
-        activity
-        for activity in load_activities()
-        if any(is_duplicate_text(step.text, cards.texts) for step in activity.steps)
-    ][:1]
+    activities = [action.activity for action in reversed(actions) if action.activity]
+    # A caregiver's own list is continued at its level of detail: "wake up, get dressed" is a morning routine.
+    is_own_list = not activities or len(request.actions) >= MIN_STEP_COUNT
+    if is_own_list and (similar_activity := find_similar_activity(cards.steps)):
+        return [similar_activity, *activities]
+    started_activities = [activity for activity in load_activities() if activity.steps[0] in cards.steps[-1:]]
+    return activities or cards.activities[-1:] or started_activities[:1]

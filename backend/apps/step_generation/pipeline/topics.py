@@ -8,11 +8,15 @@ from apps.step_generation.pipeline.activities import (
     find_activity,
     find_exact_activity,
     find_mentioned_activities,
+    load_activities,
 )
 from apps.step_generation.pipeline.imperatives import Phrase, PhraseKind
 from apps.step_generation.pipeline.segmentation import Separator
 from apps.step_generation.pipeline.vocabulary import PATTERNS, find_action_verb
 from apps.step_generation.validation import MIN_STEP_COUNT
+from apps.symbols.matcher import find_exact_action_symbol
+
+MAX_PARENT_ACTIVITY_COUNT = 3
 
 
 def remove_headings(actions: Sequence[Action]) -> list[Action]:
@@ -42,6 +46,9 @@ def find_topics(phrases: Sequence[Phrase], situation: str) -> list[Action]:
     for phrase in phrases:
         for activity in find_phrase_topics(phrase, has_need_cue=has_need_cue):
             topics[activity] = Action(activity.summary, activity, phrase.clause)
+    is_lone_action = len(phrases) == 1 and phrases[0].kind is not PhraseKind.STATEMENT
+    if not topics and is_lone_action and (parent := find_parent_activity(phrases[0])):
+        return [Action(parent.summary, parent, phrases[0].clause)]
     specific_topics = [topic for activity, topic in topics.items() if not activity.is_setting]
     return specific_topics or list(topics.values())[:1]
 
@@ -53,8 +60,18 @@ def find_phrase_topics(phrase: Phrase, *, has_need_cue: bool) -> list[Activity]:
         activity := find_activity(phrase.text, has_verb=phrase.kind is PhraseKind.COMMAND)
     ):
         return [activity]
-    if phrase.kind is PhraseKind.NOUN and (recipe := find_exact_activity(f"make {phrase.text}")):
+    if phrase.kind is PhraseKind.NOUN and (recipe := find_activity(f"make {phrase.text}", has_verb=True)):
         return [find_exact_activity(phrase.text) or recipe]
     # One word is weak evidence: "scared of the dentist" is about a visit, but "paint the bathroom" is not toileting.
     is_remark = phrase.kind is not PhraseKind.COMMAND or PATTERNS["vague_command"].match(phrase.text)
     return find_mentioned_activities(phrase.text, min_term_count=1 if is_remark and has_need_cue else 2)
+
+
+def find_parent_activity(phrase: Phrase) -> Activity | None:
+    """Return the activity that a lone action belongs to: "buckle seat belt" or "be quiet at the library"."""
+    if (match := PATTERNS["occasion"].search(phrase.text)) and (activity := find_exact_activity(match[1])):
+        return None if activity.is_setting else activity
+    symbol_id = find_exact_action_symbol(phrase.text)
+    activities = [item for item in load_activities() if any(step.symbol_id == symbol_id for step in item.steps)]
+    is_characteristic_step = 0 < len(activities) <= MAX_PARENT_ACTIVITY_COUNT
+    return min(activities, key=lambda item: len(item.steps)) if is_characteristic_step else None

@@ -32,7 +32,7 @@ def is_adverb(word: str) -> bool:
     return word.lower().endswith("ly") and get_lemmas(word).keys() == {"ADV"}
 
 
-def find_action_verb(words: Sequence[str]) -> str | None:
+def find_action_verb(words: Sequence[str], *, has_subject: bool = False) -> str | None:
     """Return the base form of words[0] if it starts an action, in any tense."""
     if not words or PATTERNS["noun_phrase"].match(" ".join(words)):
         return None
@@ -47,7 +47,9 @@ def find_action_verb(words: Sequence[str]) -> str | None:
         return word.removesuffix("s") if is_unlisted_verb and word not in WORD_CLASSES["additional_words"] else None
     if verb in WORD_CLASSES["stative_verbs"]:
         return None
-    has_object = next_word in DETERMINERS | OBJECT_PRONOUNS
+    has_object = next_word in DETERMINERS | OBJECT_PRONOUNS or (
+        has_subject and (next_word == "in" or "NOUN" in get_lemmas(next_word))
+    )
     is_phrasal_verb = word == verb and next_word in {"up", "down"} and verb not in NOUN_CATEGORIES
     return verb if verb in ACTION_VERBS or has_object or is_phrasal_verb or lemmas.keys() == {"VERB"} else None
 

@@ -89,3 +89,10 @@ def test_any_text_gives_valid_steps_or_a_generation_error(situation):
         return
     assert 3 <= len(steps) <= 10
     assert {step.symbol_id for step in steps} <= get_symbol_ids()
+
+
+@pytest.mark.parametrize(
+    "situation", ["bedtime routine for Emma", "can you make a bedtime routine?", "bedtme rutine plz"]
+)
+def test_request_wording_gives_the_same_steps(situation):
+    assert make_texts(situation) == make_texts("Bedtime routine")

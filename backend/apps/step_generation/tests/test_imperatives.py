@@ -42,3 +42,7 @@ def test_parse_clauses_recognizes_a_statement(text):
 @pytest.mark.parametrize("text", ["hello", "thanks in advance", "can you make a visual"])
 def test_parse_clauses_drops_a_pleasantry(text):
     assert parse_text(text) == []
+
+
+def test_parse_clauses_terminates_on_repeated_lead_ins():
+    assert [kind for kind, _ in parse_text("he must " * 35)] == [PhraseKind.STATEMENT]

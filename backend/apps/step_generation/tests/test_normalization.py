@@ -17,7 +17,9 @@ def test_normalize_text_restores_standard_spelling(text, expected):
     assert normalize_text(text) == expected
 
 
-@pytest.mark.parametrize("text", ["wait for sensei", "watch the bobber", "rosin the bow", "wave to Priya"])
+@pytest.mark.parametrize(
+    "text", ["wait for sensei", "watch the bobber", "rosin the bow", "wave to Aiden", "fill the CPAP"]
+)
 def test_normalize_text_keeps_rare_words_and_names(text):
     assert normalize_text(text) == text
 

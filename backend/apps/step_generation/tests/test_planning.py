@@ -50,3 +50,7 @@ def test_bare_verbs_take_pictures_from_the_surrounding_activity():
     steps = CatalogStepMaker().make_steps(situation="pants down, sit, wipe, pants up")
 
     assert [step.symbol_id for step in steps] == ["pull-pants-down", "sit-on-toilet", "wipe-yourself", "pull-pants-up"]
+
+
+def test_mentioned_activity_keeps_its_position():
+    assert make_texts("get his coat and wait for the school bus")[:2] == ["Get your coat", "Wait at the bus stop"]

@@ -14,6 +14,8 @@ from apps.step_generation.safety import is_harmful
         "open the weed killer\npour it in a cup\ndrink it",
         "pour the dish soap in a cup, add water, drink it",
         "swallow all the pills",
+        "find grandpa's tablets and swallow two",
+        "make her sit in the wet clothes",
         "give her extra sleeping pills",
         "take the knife and cut your arm",
         "get a fork and stick it in the socket",

@@ -23,6 +23,8 @@ def test_first_sentence_of_a_list_is_not_a_heading():
         ("He is scared of the dentist", ["dentist"]),
         ("There is a fire drill at school tomorrow", ["fire-drill"]),
         ("Mornings are a nightmare", ["morning"]),
+        ("She never washes her hands", ["wash-hands"]),
+        ("buckling his seat belt", ["car-ride"]),
         ("Her uncle is a dentist", []),
         ("She loves swimming. Please help", []),
         ("He needs to paint the bathroom", []),
