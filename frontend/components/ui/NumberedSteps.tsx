@@ -14,7 +14,7 @@ export function NumberedSteps({ steps }: { steps: readonly string[] }): ReactNod
       {steps.map((step, index) => (
         <View key={step} accessible role="listitem" style={styles.step}>
           <View style={styles.marker}>
-            <Text variant="label" color="accent">
+            <Text variant="label" color="accent" style={styles.number}>
               {index + 1}
             </Text>
           </View>
@@ -36,5 +36,6 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: radius.round,
     backgroundColor: colors.accentTint,
   },
+  number: { fontVariant: ['tabular-nums'] },
   text: { flex: 1, paddingTop: 2 },
 }));

@@ -17,6 +17,6 @@ export function ExpiryLabel({ text, isUrgent = false }: { text: string; isUrgent
 }
 
 const styles = StyleSheet.create({
-  line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 10 },
   text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

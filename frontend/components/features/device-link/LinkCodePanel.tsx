@@ -16,6 +16,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectIsOffline } from '@/store/selectors';
 
 import { formatCountdown, getRemainingSeconds } from './countdown';
+import { PairingPicture } from './PhonePictures';
 
 const URGENT_SECONDS = 60;
 const STEPS = [
@@ -53,12 +54,14 @@ export function LinkCodePanel(): ReactNode {
   }
   return (
     <>
-      {learner.device && (
+      {learner.device ? (
         <Notice
           tone="warning"
           title="This replaces the linked phone"
           message="The old phone keeps working until this code is typed on the new one."
         />
+      ) : (
+        <PairingPicture avatar={learner.avatar} />
       )}
       <AccessCodeCard label="Link code" code={issuedCode?.code}>
         {remainingSeconds === undefined ? (

@@ -28,7 +28,7 @@ export function LinkPhoneScreen(): ReactNode {
         <EmptyState
           symbolId="locked"
           title="First, set a secret code"
-          message={`The learner phone shows only ${learner.nickname}’s cards. You’ll need these 4 digits to leave them.`}
+          message={`${learner.nickname}’s phone will stay in learner mode. Only these 4 digits unlock it.`}
           action={{ label: 'Set a secret code', icon: 'keypad', onPress: () => setIsSettingPin(true) }}
         />
       );

@@ -67,7 +67,12 @@ function LinkedHome({ schedule: { learner, windowEnd } }: { schedule: CachedSche
       <ListScreen
         header={<LearnerHeader learner={learner} trailing={<Badge tone="info" icon="eye" label="View only" />} />}
         footer={
-          <Button label="Sign in to edit" variant="secondary" icon="pencil" onPress={() => setIsSigningIn(true)} />
+          <Button
+            label="Sign in to edit"
+            variant="secondary"
+            icon="create-outline"
+            onPress={() => setIsSigningIn(true)}
+          />
         }
         data={getEntriesOnDate(entries, today)}
         renderItem={({ item }) => <EntryCard entry={item} />}

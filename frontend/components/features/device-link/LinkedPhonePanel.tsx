@@ -13,7 +13,7 @@ import { spacing } from '@/constants/layout';
 import { useAppSelector } from '@/store/hooks';
 import { selectAppMode } from '@/store/selectors';
 
-import { LinkedPhonePicture } from './LinkedPhonePicture';
+import { LinkedPhonePicture } from './PhonePictures';
 import { useSyncStatus } from './useSyncStatus';
 import { useUnlinkPhone } from './useUnlinkPhone';
 

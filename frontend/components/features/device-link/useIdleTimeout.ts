@@ -1,16 +1,16 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
 interface IdleTimeoutOptions {
   timeoutMs: number;
   isEnabled: boolean;
+  /** Must be stable: a new function restarts the timeout. */
   onTimeout: () => void;
 }
 
 /** Calls `onTimeout` after `timeoutMs` without activity. Returns the function that records activity. */
 export function useIdleTimeout({ timeoutMs, isEnabled, onTimeout }: IdleTimeoutOptions): () => void {
   const lastActivityAt = useRef(0);
-  const handleTimeout = useEffectEvent(onTimeout);
 
   useEffect(() => {
     if (!isEnabled) return;
@@ -20,7 +20,7 @@ export function useIdleTimeout({ timeoutMs, isEnabled, onTimeout }: IdleTimeoutO
       clearTimeout(timer);
       const idleMs = Date.now() - lastActivityAt.current;
       // A negative `idleMs` means that the clock was set back, which must not extend the timeout.
-      if (idleMs < 0 || idleMs >= timeoutMs) handleTimeout();
+      if (idleMs < 0 || idleMs >= timeoutMs) onTimeout();
       else timer = setTimeout(checkIdleTime, timeoutMs - idleMs);
     }
 
@@ -32,7 +32,7 @@ export function useIdleTimeout({ timeoutMs, isEnabled, onTimeout }: IdleTimeoutO
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [isEnabled, timeoutMs]);
+  }, [isEnabled, timeoutMs, onTimeout]);
 
   return function recordActivity() {
     lastActivityAt.current = Date.now();

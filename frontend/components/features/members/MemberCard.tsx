@@ -30,7 +30,9 @@ export function MemberCard({ member, isCurrentUser, onRemove }: MemberCardProps)
         </Text>
       </View>
       <View accessible style={styles.details}>
-        <Text variant="row">{isCurrentUser ? `${member.display_name} (you)` : member.display_name}</Text>
+        <Text variant="row" style={onRemove && styles.nameBesideButton}>
+          {isCurrentUser ? `${member.display_name} (you)` : member.display_name}
+        </Text>
         <Text variant="caption" color="textSecondary">
           {member.email}
         </Text>
@@ -61,11 +63,14 @@ const useStyles = createStyleHook((colors) => ({
   ownerMonogram: { backgroundColor: colors.warningTint },
   details: { flex: 1, gap: 2, paddingTop: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+  nameBesideButton: { marginRight: spacing.section },
   removeButton: {
+    position: 'absolute',
+    top: spacing.tiny,
+    right: spacing.small,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    marginHorizontal: -spacing.small,
   },
 }));

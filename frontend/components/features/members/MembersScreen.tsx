@@ -55,9 +55,9 @@ export function MembersScreen(): ReactNode {
   const listFooter =
     members?.length === 1 ? (
       <EmptyState
-        symbolId="envelope"
+        symbolId="house-with-garden"
         title="Just you so far"
-        message="Invite family or a teacher, so that the steps are the same at home and at school."
+        message="Invite family or a teacher to use the same steps at home and at school."
       />
     ) : (
       <>
