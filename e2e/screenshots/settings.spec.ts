@@ -57,6 +57,8 @@ test('learner settings sheets', async ({ page, caregiver }) => {
 test('privacy and help', async ({ page, caregiver }) => {
   await signIn(page, caregiver);
   await pressButton(page, 'Account');
+  await page.route('**/server-info', (route) => route.abort(), { times: 1 });
+  await captureSheet(page, 'Contact', 'settings/contact-offline');
   await captureSheet(page, 'Data and privacy', 'settings/privacy-summary');
   await captureSheet(page, 'Privacy policy', 'settings/privacy-policy');
   await captureSheet(page, 'Contact', 'settings/contact');

@@ -78,6 +78,7 @@ export function Sheet({ title, onClose, footer, isFullHeight = false, children }
               <View style={styles.fill}>{children}</View>
             ) : (
               <ScrollView
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[contentStyles.column, contentStyles.scrollContent]}
               >

@@ -1,6 +1,13 @@
-/** Without `touch-action: none`, a touch on a drag handle scrolls the page instead of dragging. */
+const BROWSER_STYLES = `
+  body { user-select: none; }
+  /* A touch on a drag handle would scroll the page instead of dragging. */
+  [data-testid="drag-handle"] { touch-action: none !important; }
+  /* react-native-web ignores thumbColor while a switch is on. */
+  div:has(+ [role="switch"]) { background-color: white !important; }
+`;
+
 export function addBrowserStyles(): void {
   const style = document.createElement('style');
-  style.textContent = '[data-testid="drag-handle"] { touch-action: none !important; } body { user-select: none; }';
+  style.textContent = BROWSER_STYLES;
   document.head.append(style);
 }

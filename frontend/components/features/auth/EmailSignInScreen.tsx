@@ -11,7 +11,7 @@ export function EmailSignInScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   return (
-    <AuthScreen title="Sign in by email" description="One tap on a link, with no password to remember.">
+    <AuthScreen title="Sign in by email" description="No password needed.">
       <EmailCodeSignIn
         initialEmail={email}
         canOpenLink

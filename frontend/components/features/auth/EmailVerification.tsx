@@ -23,7 +23,7 @@ export function EmailVerification(): ReactNode {
         <Row
           icon="mail-unread"
           label="Confirm your email"
-          description="We sent you a code. There’s no rush."
+          description="Type the code we sent you."
           onPress={() => setIsSheetOpen(true)}
         />
       </RowGroup>

@@ -13,7 +13,7 @@ export function ForgotPasswordScreen(): ReactNode {
 
   if (session) return <PasswordResetStep session={session} />;
   return (
-    <AuthScreen title="Forgot password" description="A link in your email lets you choose a new one.">
+    <AuthScreen title="Forgot password" description="Get a link to choose a new one.">
       <EmailCodeSignIn initialEmail={email} canOpenLink isPasswordReset onSignedIn={setSession} />
     </AuthScreen>
   );

@@ -65,7 +65,7 @@ describe('SecurityReviewScreen', () => {
     const { getPathname } = await renderReview();
     await saveNewPassword();
 
-    await pressButton('This all looks right');
+    await pressButton('Looks right');
 
     expect(getPathname()).toBe('/learners');
   });

@@ -34,7 +34,7 @@ function PasswordStep(): ReactNode {
     <AuthScreen
       header={<StepHeader stepNumber={1} />}
       title="New password"
-      description="This email wasn’t confirmed until now, so someone else could have made this account. To be safe, we removed its password and signed it out everywhere else."
+      description="This email wasn’t confirmed until now, so someone else could have made this account. To be safe, we removed its password and signed out other phones."
     >
       <NewPasswordForm onSubmit={(changePasswordRequest) => changePassword({ changePasswordRequest }).unwrap()} />
       <Button label="Sign out" variant="plain" isLoading={signOutAction.isRunning} onPress={signOutAction.runAction} />
@@ -45,7 +45,7 @@ function PasswordStep(): ReactNode {
 function AccessStep(): ReactNode {
   const dispatch = useAppDispatch();
   const query = useListLearnersQuery();
-  const confirmLabel = query.data?.length === 0 ? 'Continue' : 'This all looks right';
+  const confirmLabel = query.data?.length === 0 ? 'Continue' : 'Looks right';
   return (
     <ListScreen
       header={<StepHeader stepNumber={2} />}

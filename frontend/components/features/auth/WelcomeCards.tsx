@@ -11,9 +11,9 @@ const MAX_SCALE = 1.4;
 
 /** In drawing order; offsets are from the center of the canvas. */
 const cards = [
-  { label: 'Wash', symbolId: 'wash-face', color: 'pictureTile', x: -110, y: 26, rotate: '-10deg', scale: 0.8 },
-  { label: 'Dress', symbolId: 'put-on-shirt', color: 'pictureTileWarm', x: 110, y: 26, rotate: '10deg', scale: 0.8 },
-  { label: 'Brush', symbolId: 'brush-teeth', color: 'pictureTileDone', x: 0, y: -8, rotate: '0deg', scale: 1 },
+  { label: 'Wash', symbolId: 'wash-face', color: 'pictureTile', x: -110, y: 32, rotate: '-10deg', scale: 0.8 },
+  { label: 'Dress', symbolId: 'put-on-shirt', color: 'pictureTileWarm', x: 110, y: 32, rotate: '10deg', scale: 0.8 },
+  { label: 'Brush', symbolId: 'brush-teeth', color: 'pictureTileDone', x: 0, y: -18, rotate: '0deg', scale: 1 },
 ] as const;
 
 /** A decorative fan of picture cards, scaled to the space that the screen has left. */

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
@@ -10,36 +10,47 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/layout';
 import type { LearnerSummary } from '@/services/api/generated';
+import { countCodePoints } from '@/utils/text';
 
 import { formatLearnerStatus } from './learnerStatus';
 
+/** A longer nickname, or a larger text size, needs the space of the count, which then moves beside the bar. */
+const INLINE_NICKNAME_MAX_LENGTH = 10;
+
 export const LearnerCard = memo(function LearnerCard({ learner }: { learner: LearnerSummary }): ReactNode {
   const { id, nickname, avatar, done_count, total_count } = learner;
+  const { fontScale } = useWindowDimensions();
+  const isCountInline = countCodePoints(nickname) * fontScale <= INLINE_NICKNAME_MAX_LENGTH;
   const status = formatLearnerStatus(learner);
+  const count = (
+    <View style={styles.count}>
+      <Text variant="button">{`${done_count}/${total_count}`}</Text>
+      <Icon name="chevron-forward" size={18} color="textSecondary" />
+    </View>
+  );
+
   return (
     <Touchable
       aria-label={`${nickname}, ${status}, ${done_count} of ${total_count} cards done`}
       onPress={() => router.navigate(`/learner/${id}/today`)}
     >
       <Surface style={styles.card}>
-        <View style={styles.summary}>
+        <View style={styles.line}>
           <Avatar symbolId={avatar} size={60} />
-          <View style={styles.texts}>
-            <View style={styles.nameLine}>
-              <Text variant="subheading" style={styles.nickname}>
-                {nickname}
-              </Text>
-              <View style={styles.count}>
-                <Text variant="button">{`${done_count}/${total_count}`}</Text>
-                <Icon name="chevron-forward" size={18} color="textSecondary" />
-              </View>
-            </View>
+          <View style={styles.fill}>
+            <Text variant="subheading">{nickname}</Text>
             <Text variant="caption" color="textSecondary">
               {status}
             </Text>
           </View>
+          {isCountInline && count}
         </View>
-        <ProgressBar doneCount={done_count} totalCount={total_count} />
+        <View style={styles.line}>
+          <View style={styles.fill}>
+            <ProgressBar doneCount={done_count} totalCount={total_count} />
+          </View>
+          {!isCountInline && count}
+        </View>
       </Surface>
     </Touchable>
   );
@@ -47,9 +58,7 @@ export const LearnerCard = memo(function LearnerCard({ learner }: { learner: Lea
 
 const styles = StyleSheet.create({
   card: { gap: 14 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  texts: { flex: 1, gap: 2 },
-  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.small },
-  nickname: { flexGrow: 1, flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  fill: { flex: 1 },
   count: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
 });

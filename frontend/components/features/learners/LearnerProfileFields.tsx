@@ -28,7 +28,7 @@ export function LearnerProfileFields({
         control={control}
         name="nickname"
         label="Nickname"
-        placeholder="Like Bean or Comet"
+        placeholder="Like “Bean”"
         hint="For privacy, don’t use a real name."
         characterLimit={NICKNAME_MAX_LENGTH}
         leading={<Avatar symbolId={avatar.value} size={40} />}

@@ -43,8 +43,10 @@ export function ChangePasswordSheet({ title, account, onSaved, onClose }: Change
         <EmailCodeSignIn initialEmail={account.email} isEmailEditable={false} isPasswordReset onSignedIn={startReset} />
       ) : (
         <>
-          <Text color="textSecondary">This signs you out on your other phones. Learner phones stay linked.</Text>
           <NewPasswordForm requiresCurrentPassword={step === 'change'} onSubmit={savePassword} />
+          <Text variant="caption" isCentered color="textSecondary">
+            This signs you out on your other phones.{'\n'}Learner phones stay linked.
+          </Text>
         </>
       )}
       {step === 'change' && <Button label="Forgot password?" variant="plain" onPress={() => setStep('emailCode')} />}

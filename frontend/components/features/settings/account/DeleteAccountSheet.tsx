@@ -52,28 +52,25 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
     dispatch(clearSession());
   });
 
+  // In the footer, the field stays above the keyboard however many learners are listed.
+  const confirmationForm = (
+    <>
+      <FormTextField
+        control={form.control}
+        name="confirmation"
+        label="Type DELETE to confirm"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <SubmitButton label="Delete my account" icon="trash" action={submission} />
+    </>
+  );
+
   return (
-    <Sheet
-      title="Delete account"
-      onClose={onClose}
-      footer={query.data && <SubmitButton label="Delete my account" icon="trash" action={submission} />}
-    >
-      {query.data ? (
-        <>
-          <DeletionConsequences learners={query.data} />
-          <FormTextField
-            control={form.control}
-            name="confirmation"
-            label="Type DELETE to confirm"
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            enterKeyHint="done"
-          />
-        </>
-      ) : (
-        <QueryPlaceholder query={query} rowCount={2} />
-      )}
+    <Sheet title="Delete account" onClose={onClose} footer={query.data && confirmationForm}>
+      {query.data ? <DeletionConsequences learners={query.data} /> : <QueryPlaceholder query={query} rowCount={2} />}
     </Sheet>
   );
 }
