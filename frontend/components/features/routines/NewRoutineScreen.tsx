@@ -73,7 +73,7 @@ export function NewRoutineScreen(): ReactNode {
         control={form.control}
         name="title"
         label="Title"
-        placeholder="Good morning"
+        placeholder="Like “Good morning”"
         characterLimit={MAX_LENGTHS.title}
         readOnly={!isEditable}
         autoComplete="off"
@@ -106,10 +106,9 @@ export function NewRoutineScreen(): ReactNode {
       <RewardField
         ref={rewardText.field.ref}
         reward={values.reward}
+        isDisabled={!isEditable}
         error={rewardText.fieldState.error?.message}
-        onChange={(changes) =>
-          form.setValue('reward', { ...form.getValues('reward'), ...changes }, { shouldValidate: true })
-        }
+        onChange={(changes) => form.setValue('reward', { ...form.getValues('reward'), ...changes })}
       />
       {isWarningOpen && (
         <Sheet

@@ -15,10 +15,11 @@ interface RewardFieldProps {
   reward: Reward;
   error: string | undefined;
   onChange: (changes: Partial<Reward>) => void;
+  isDisabled?: boolean;
   ref?: Ref<TextInput>;
 }
 
-export function RewardField({ reward, error, onChange, ref }: RewardFieldProps): ReactNode {
+export function RewardField({ reward, error, onChange, isDisabled, ref }: RewardFieldProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { changeText, choosePicture } = usePictureEditing(reward, onChange);
   return (
@@ -26,19 +27,32 @@ export function RewardField({ reward, error, onChange, ref }: RewardFieldProps):
       <TextField
         ref={ref}
         label="Reward"
-        placeholder="Optional"
+        placeholder="Something fun (optional)"
         value={reward.text}
         error={error}
+        readOnly={isDisabled}
         onChangeText={changeText}
         autoComplete="off"
         enterKeyHint="done"
         leading={
-          <Touchable aria-label="Choose reward picture" onPress={() => setIsPickerOpen(true)} style={styles.picture}>
+          <Touchable
+            aria-label="Choose reward picture"
+            disabled={isDisabled}
+            onPress={() => setIsPickerOpen(true)}
+            style={styles.picture}
+          >
             <RewardTile reward={reward} />
           </Touchable>
         }
         trailing={
-          hasReward(reward) && <IconButton label="Remove reward" icon="close" onPress={() => onChange(NO_REWARD)} />
+          hasReward(reward) && (
+            <IconButton
+              label="Remove reward"
+              isDisabled={isDisabled}
+              icon="close"
+              onPress={() => onChange(NO_REWARD)}
+            />
+          )
         }
       />
       {isPickerOpen && (

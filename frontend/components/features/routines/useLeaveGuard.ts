@@ -1,4 +1,5 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigationContainerRef } from 'expo-router';
 import { useRef } from 'react';
 
 import { useAction } from '@/hooks/useAction';
@@ -6,7 +7,8 @@ import { useAdapters } from '@/hooks/useAdapters';
 
 /** Asks before any navigation removes a screen with unsaved input. After `allowLeaving`, it no longer asks. */
 export function useLeaveGuard(hasUnsavedInput: boolean, onDiscard: () => void): { allowLeaving: () => void } {
-  const navigation = useNavigation();
+  // The screen's own dispatch would set `action.source`, which makes a parent navigator ignore the action.
+  const navigation = useNavigationContainerRef();
   const { dialogs } = useAdapters();
   const isLeavingAllowed = useRef(false);
 

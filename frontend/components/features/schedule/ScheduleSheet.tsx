@@ -22,6 +22,8 @@ interface ScheduleSheetProps {
   source: { routine_id: string } | { source_entry_id: string };
   initialDate?: string;
   initialStartTime?: string | null;
+  /** Shown instead of the form while set, so that a menu leads to the form within one modal. */
+  menu?: ReactNode;
   onScheduled: (entry: ScheduleEntry) => void;
   onClose: () => void;
 }
@@ -31,6 +33,7 @@ export function ScheduleSheet({
   source,
   initialDate,
   initialStartTime = null,
+  menu,
   onScheduled,
   onClose,
 }: ScheduleSheetProps): ReactNode {
@@ -49,6 +52,13 @@ export function ScheduleSheet({
     setPickedDate(confirmedDate);
   }
 
+  if (menu) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        {menu}
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title={title}

@@ -9,9 +9,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, sizes, spacing } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useColors';
 import type { Card } from '@/services/api/generated';
+import { countCodePoints } from '@/utils/text';
 
 import { BadgeList, type BadgeItem } from '../BadgeList';
-import { cardTextSchema, findTextError, hasMultipleActions } from '../routineRules';
+import { hasMultipleActions, MAX_LENGTHS } from '../routineRules';
 import type { RemoteChanges } from './remoteChanges';
 import { TimelineItem } from './TimelineItem';
 
@@ -30,9 +31,7 @@ function getBadges({ card, isPendingBadgeVisible, remoteChange }: CardRowProps):
   if (remoteChange) badges.push({ label: remoteChange === 'added' ? 'New' : 'Changed', tone: 'info' });
   if (isPendingBadgeVisible) badges.push({ label: 'Pending', tone: 'warning' });
   if (hasMultipleActions(card.text)) badges.push({ label: 'Two actions?', tone: 'warning' });
-  if (findTextError(cardTextSchema, card.text)) {
-    badges.push({ label: card.text.trim() === '' ? 'Needs words' : 'Too long', tone: 'error' });
-  }
+  if (countCodePoints(card.text.trim()) > MAX_LENGTHS.card) badges.push({ label: 'Too long', tone: 'error' });
   return badges;
 }
 
@@ -41,6 +40,8 @@ export const CardRow = memo(function CardRow(props: CardRowProps): ReactNode {
   const styles = useStyles();
   const startDrag = useReorderableDrag();
   const badges = getBadges(props);
+  const isBlank = card.text.trim() === '';
+  const text = isBlank ? 'No words yet' : card.text;
   const moveActions = [
     ...(index > 0 ? [{ name: 'moveUp', label: 'Move up' }] : []),
     ...(isLast ? [] : [{ name: 'moveDown', label: 'Move down' }]),
@@ -50,7 +51,7 @@ export const CardRow = memo(function CardRow(props: CardRowProps): ReactNode {
     <TimelineItem position={index + 1} isLast={isLast}>
       <View style={styles.card}>
         <Touchable
-          aria-label={[`Card ${index + 1}`, card.text, ...badges.map(({ label }) => label)].join(', ')}
+          aria-label={[`Card ${index + 1}`, text, ...badges.map(({ label }) => label)].join(', ')}
           accessibilityActions={moveActions}
           onAccessibilityAction={({ nativeEvent }) =>
             onMove(index, index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))
@@ -60,7 +61,9 @@ export const CardRow = memo(function CardRow(props: CardRowProps): ReactNode {
         >
           <PictureTile source={card} size={58} />
           <View style={styles.texts}>
-            {card.text.trim() !== '' && <Text variant="row">{card.text}</Text>}
+            <Text variant="row" color={isBlank ? 'textSecondary' : 'text'}>
+              {text}
+            </Text>
             <BadgeList badges={badges} />
           </View>
         </Touchable>

@@ -81,7 +81,7 @@ export function CardSheet({ editor: { state, editContent }, card, onClose }: Car
     >
       <TextField
         label="What to do"
-        placeholder="One action, like “Wash your face”"
+        placeholder="Like “Wash your face”"
         value={card.text}
         error={isSubmitted || !isBlank ? textError : undefined}
         characterLimit={MAX_LENGTHS.card}

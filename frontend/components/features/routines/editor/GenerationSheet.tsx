@@ -8,10 +8,10 @@ import { useAction } from '@/hooks/useAction';
 import type { Routine } from '@/services/api/generated';
 import { findPiiMatches } from '@/utils/privacy';
 
+import type { RoutineEditor } from './useRoutineEditor';
 import { GenerationErrorNotice } from '../generation/GenerationErrorNotice';
 import { PrivacyNotice } from '../generation/PrivacyNotice';
 import { PrivacyWarning } from '../generation/PrivacyWarning';
-import type { RoutineEditor } from './useRoutineEditor';
 
 /** `steps` fills an empty draft from its situation; `suggestion` appends one card. */
 export type GenerationMode = 'steps' | 'suggestion';

@@ -60,6 +60,8 @@ export function RoutineEditorView({ routine, refetchRoutine }: RoutineEditorView
   });
 
   function addCard(): void {
+    // The second press of a double tap can arrive before the sheet covers the button.
+    if (openedCard) return;
     const card = createBlankCard(state.isDraft ? 'pending' : 'approved');
     editor.editContent((content) => ({ ...content, cards: [...content.cards, card] }));
     openCard(card.id);

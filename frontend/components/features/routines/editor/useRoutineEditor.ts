@@ -74,25 +74,31 @@ export function useRoutineEditor(routine: Routine, refetchRoutine: () => Promise
     }
   }
 
-  function saveEdits(): Promise<number> {
+  function saveEdits(expectedVersion: number): Promise<number> {
     const cards = content.cards.map(({ id, text, symbol_id, image_id }) => ({ id, text, symbol_id, image_id }));
-    const saveRoutineRequest = { ...content, cards, expected_version: state.version };
+    const saveRoutineRequest = { ...content, cards, expected_version: expectedVersion };
     return trackWrite(saveRoutine({ id, saveRoutineRequest }), content);
+  }
+
+  async function sendEdits(intent: SubmitIntent, expectedVersion: number): Promise<void> {
+    const savedVersion = hasUnsavedEdits ? await saveEdits(expectedVersion) : expectedVersion;
+    if (intent === 'approve') {
+      await trackWrite(approveRoutine({ id, approveRoutineRequest: { expected_version: savedVersion } }), content);
+    }
   }
 
   async function submitEdits(intent: SubmitIntent): Promise<boolean> {
     try {
-      const version = hasUnsavedEdits ? await saveEdits() : state.version;
-      if (intent === 'approve') {
-        await trackWrite(approveRoutine({ id, approveRoutineRequest: { expected_version: version } }), content);
-      }
-      return true;
+      await sendEdits(intent, state.version);
     } catch (error) {
       if (toRequestError(error).code !== 'version_conflict') throw error;
-      // A newer version with equal content has no changes to show, so the error explains why nothing was written.
-      if (isSameContent(await refetchRoutine(), savedContent)) throw error;
-      return false;
+      const latestRoutine = await refetchRoutine();
+      // Someone else's approval, or a write whose response was lost, changes the version and nothing unseen.
+      if (!isSameContent(latestRoutine, savedContent) && !isSameContent(latestRoutine, content)) return false;
+      setState((current) => applyRemoteVersion(current, latestRoutine));
+      await sendEdits(intent, latestRoutine.version);
     }
+    return true;
   }
 
   function suggestCard(cardId: string): Promise<number> {

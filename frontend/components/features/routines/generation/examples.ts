@@ -6,6 +6,7 @@ export interface RoutineExample extends Omit<NewRoutineValues, 'id'> {
   symbolId: string;
 }
 
+/** Each reward's symbol is the best suggestion for its text, so the picture follows when the text is retyped. */
 export const ROUTINE_EXAMPLES: RoutineExample[] = [
   {
     title: 'Brush teeth',
@@ -17,19 +18,19 @@ export const ROUTINE_EXAMPLES: RoutineExample[] = [
     title: 'Bedtime',
     situation_text: 'Bedtime routine',
     symbolId: 'bed',
-    reward: { text: 'Teddy bear', symbol_id: 'teddy-bear', image_id: null },
+    reward: { text: 'Cuddle teddy', symbol_id: 'teddy-bear', image_id: null },
   },
   {
     title: 'Ready for school',
     situation_text: 'Get ready for school',
     symbolId: 'backpack',
-    reward: { text: 'Favorite song', symbol_id: 'musical-notes', image_id: null },
+    reward: { text: 'Gold star', symbol_id: 'star', image_id: null },
   },
   {
     title: 'Tidy up',
     situation_text: 'Tidy up toys',
     symbolId: 'teddy-bear',
-    reward: { text: 'Play ball outside', symbol_id: 'soccer-ball', image_id: null },
+    reward: { text: 'Kick a ball', symbol_id: 'soccer-ball', image_id: null },
   },
 ];
 

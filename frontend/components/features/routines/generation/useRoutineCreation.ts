@@ -20,6 +20,8 @@ import {
   type NewRoutineValues,
 } from './newRoutineForm';
 
+const TEXT_FIELD_NAMES = ['title', 'situation_text', 'reward.text'] as const;
+
 type CardSource = 'generated' | 'manual';
 
 interface RoutineCreation {
@@ -48,12 +50,18 @@ export function useRoutineCreation(): RoutineCreation {
   const [generateSteps] = useGenerateStepsMutation();
   const { restoredValues, saveDraft, discardDraft } = useFormDraft(`new-routine.${learner.id}`, newRoutineDraftSchema);
   const [defaultValues] = useState(() => restoredValues ?? createEmptyValues(randomUUID()));
-  const form = useForm({ resolver: standardSchemaResolver(newRoutineSchema), defaultValues, mode: 'onChange' });
+  const form = useForm({ resolver: standardSchemaResolver(newRoutineSchema), defaultValues });
   const values = useWatch({ control: form.control, compute: (currentValues: NewRoutineValues) => currentValues });
   const [lastSource, setLastSource] = useState<CardSource | null>(null);
   const { allowLeaving } = useLeaveGuard(hasInput(values), discardDraft);
 
   useEffect(() => (hasInput(values) ? saveDraft(values) : discardDraft()), [values, saveDraft, discardDraft]);
+
+  // react-hook-form revalidates on change only after handleSubmit, and the two actions validate with trigger.
+  useEffect(() => {
+    const invalidNames = TEXT_FIELD_NAMES.filter((name) => form.getFieldState(name).invalid);
+    if (invalidNames.length > 0) void form.trigger(invalidNames);
+  }, [form, values]);
 
   async function createDraft(cardSource: CardSource): Promise<string> {
     const createRoutineRequest = {

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { ErrorNotice } from '@/components/features/requests/ErrorNotice';
 import { ScheduleSheet } from '@/components/features/schedule/ScheduleSheet';
 import { formatScheduleSummary } from '@/components/features/schedule/scheduleText';
-import { Sheet } from '@/components/layout/Sheet';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAction } from '@/hooks/useAction';
@@ -48,8 +47,8 @@ export function RoutineMenu({ routine, repeatRules, onEdit, onClose }: RoutineMe
     router.navigate(`/learner/${routine.learner_id}/today?date=${date}`);
   }
 
-  return (
-    <Sheet title={title} onClose={onClose}>
+  const menu = (
+    <>
       <ErrorNotice error={removal.error} />
       <RowGroup>
         <Row
@@ -80,14 +79,16 @@ export function RoutineMenu({ routine, repeatRules, onEdit, onClose }: RoutineMe
           onPress={() => removal.runAction('Archive', () => archiveRoutine({ id }).unwrap())}
         />
       </RowGroup>
-      {isScheduling && (
-        <ScheduleSheet
-          title={title}
-          source={{ routine_id: id }}
-          onScheduled={showScheduledEntry}
-          onClose={() => setIsScheduling(false)}
-        />
-      )}
-    </Sheet>
+    </>
+  );
+
+  return (
+    <ScheduleSheet
+      title={title}
+      source={{ routine_id: id }}
+      menu={!isScheduling && menu}
+      onScheduled={showScheduledEntry}
+      onClose={onClose}
+    />
   );
 }
