@@ -114,7 +114,8 @@ def _generate_completions(routine: Routine, sample: SampleRoutine) -> Iterator[C
     cards = list(routine.cards.all())
     today = routine.learner.get_today()
     for entry in routine.entries.filter(date__lte=today).order_by("date"):
-        past_done_count = len(cards) if random.random() < FINISH_PROBABILITY else random.randrange(len(cards))
+        is_finished = random.random() < FINISH_PROBABILITY or entry.date == today - timedelta(days=1)
+        past_done_count = len(cards) if is_finished else random.randrange(len(cards))
         done_count = sample.done_count_today if entry.date == today else past_done_count
         checked_at = datetime.combine(entry.date, sample.start_time, ZoneInfo(routine.learner.time_zone))
         for card in cards[:done_count]:

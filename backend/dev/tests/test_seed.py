@@ -55,6 +55,12 @@ def test_history_has_finished_and_unfinished_routines_over_30_days():
     assert {routine["is_reward_earned"] for day in days for routine in day["routines"]} == {True, False}
 
 
+def test_yesterdays_routines_are_finished():
+    yesterday = run_seed().get_json("/progress")["days"][-2]
+
+    assert {routine["is_reward_earned"] for routine in yesterday["routines"]} == {True}
+
+
 def test_avatars_and_rewards_are_in_the_symbol_catalog():
     run_seed()
 
