@@ -70,6 +70,32 @@ test('a tap on a drag handle does not disturb the next drag', async ({ page, car
   ]);
 });
 
+test('a card can be dragged at the end of a scrolled 20-card list', async ({ page, caregiver }) => {
+  const learner = await caregiver.createLearner();
+  const cards = Array.from({ length: 20 }, (_, index): [string, string] => [`Step ${index + 1}`, 'star']);
+  await openRoutineEditor(page, caregiver, await caregiver.createRoutine(learner.id, { cards }));
+  await page.getByRole('button', { name: 'Play ball outside', exact: true }).hover();
+
+  await dragCard(page, 20, 18);
+
+  await expect(getCardButtons(page).nth(17)).toHaveText('Step 20');
+});
+
+test('leaving unsaved edits asks first', async ({ page, caregiver }) => {
+  const learner = await caregiver.createLearner();
+  await openRoutineEditor(page, caregiver, await caregiver.createRoutine(learner.id));
+  await editCardText(page, 1, 'Run the tap');
+
+  page.once('dialog', (dialog) => dialog.dismiss());
+  await pressButton(page, 'Back');
+  await expect(getCardButtons(page).first()).toHaveText('Run the tap');
+
+  page.once('dialog', (dialog) => dialog.accept());
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Good morning, /);
+  await expect(getCardButtons(page).first()).toHaveText('Turn on the water');
+});
+
 test('a suggested step is pending until it is approved', async ({ page, caregiver }) => {
   const learner = await caregiver.createLearner();
   await openRoutineEditor(page, caregiver, await caregiver.createRoutine(learner.id));

@@ -1,53 +1,30 @@
-import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLearner } from '@/components/features/learners/useLearner';
 import { ErrorNotice } from '@/components/features/requests/ErrorNotice';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/layout';
-import { useAction } from '@/hooks/useAction';
-import { useAppDispatch } from '@/store/hooks';
-import { uploadPhoto } from '@/store/thunks/photos';
+
+import type { PhotoUpload } from './usePhotoUpload';
 
 interface PhotoUploadPanelProps {
-  uri: string;
-  onUploaded: (imageId: string) => void;
+  upload: PhotoUpload;
+  onRetry: () => void;
   onCancel: () => void;
 }
 
-/** Uploads the photo on mount. An upload that finishes after unmounting is ignored. */
-export function PhotoUploadPanel({ uri, onUploaded, onCancel }: PhotoUploadPanelProps): ReactNode {
-  const dispatch = useAppDispatch();
-  const { learner } = useLearner();
-  const [imageId] = useState(randomUUID);
-  const [sentFraction, setSentFraction] = useState(0);
-  const [isUploaded, setIsUploaded] = useState(false);
-  const percent = Math.round(100 * sentFraction);
-
-  const upload = useAction(async () => {
-    setSentFraction(0);
-    await dispatch(uploadPhoto({ imageId, learnerId: learner.id, uri, onProgress: setSentFraction }));
-    setIsUploaded(true);
-  });
-  const startUpload = useEffectEvent(() => void upload.runAction());
-  const reportUpload = useEffectEvent(() => onUploaded(imageId));
-
-  useEffect(() => {
-    if (isUploaded) reportUpload();
-    else startUpload();
-  }, [isUploaded]);
-
+export function PhotoUploadPanel({ upload, onRetry, onCancel }: PhotoUploadPanelProps): ReactNode {
+  const percent = Math.round(100 * upload.sentFraction);
   return (
     <>
-      <Image accessibilityLabel="Your photo" source={{ uri }} contentFit="cover" style={styles.preview} />
+      <Image accessibilityLabel="Your photo" source={{ uri: upload.uri }} contentFit="cover" style={styles.preview} />
       {upload.error ? (
         <>
           <ErrorNotice error={upload.error} />
-          <Button label="Try again" icon="refresh" onPress={upload.runAction} />
+          <Button label="Try again" icon="refresh" onPress={onRetry} />
         </>
       ) : (
         <View

@@ -18,6 +18,7 @@ import { PhotoUploadPanel } from './PhotoUploadPanel';
 import type { PictureSource } from './Picture';
 import { SymbolGrid, type SymbolSection } from './SymbolGrid';
 import { useSymbolSuggestions } from './symbolSuggestions';
+import { usePhotoUpload } from './usePhotoUpload';
 import type { CaptionedPicture } from './usePictureEditing';
 
 const ALL_CATEGORIES_TITLE = 'All';
@@ -40,7 +41,9 @@ function getCategorySections(firstCategoryId: string | undefined): SymbolSection
 export function PicturePicker({ value, firstCategoryId, onSelect, onClose }: PicturePickerProps): ReactNode {
   const [query, setQuery] = useState('');
   const [categoryTitle, setCategoryTitle] = useState(ALL_CATEGORIES_TITLE);
-  const [photoUri, setPhotoUri] = useState<string | null>(null);
+  const { upload, startUpload, cancelUpload } = usePhotoUpload((imageId) =>
+    selectPicture({ symbol_id: value.symbol_id, image_id: imageId }),
+  );
   const searchText = useDeferredValue(query.trim());
   const suggestedIds = useSymbolSuggestions(value.text);
   const categories = getCategorySections(firstCategoryId);
@@ -65,13 +68,13 @@ export function PicturePicker({ value, firstCategoryId, onSelect, onClose }: Pic
     onClose();
   }
 
-  if (photoUri !== null) {
+  if (upload) {
     return (
       <Sheet title="Your photo" onClose={onClose}>
         <PhotoUploadPanel
-          uri={photoUri}
-          onUploaded={(imageId) => selectPicture({ symbol_id: value.symbol_id, image_id: imageId })}
-          onCancel={() => setPhotoUri(null)}
+          upload={upload}
+          onRetry={() => startUpload(upload.uri, upload.imageId)}
+          onCancel={cancelUpload}
         />
       </Sheet>
     );
@@ -120,7 +123,7 @@ export function PicturePicker({ value, firstCategoryId, onSelect, onClose }: Pic
         sections={getSections()}
         selectedId={value.image_id === null ? value.symbol_id : null}
         onSelect={(symbolId) => selectPicture({ symbol_id: symbolId, image_id: null })}
-        header={isShowingAll ? <PhotoButtons onPicked={setPhotoUri} /> : null}
+        header={isShowingAll ? <PhotoButtons onPicked={startUpload} /> : null}
         emptyState={
           <View>
             <EmptyState
@@ -128,7 +131,7 @@ export function PicturePicker({ value, firstCategoryId, onSelect, onClose }: Pic
               title="No pictures found"
               message="Try a simpler word, or use your own photo."
             />
-            <PhotoButtons onPicked={setPhotoUri} />
+            <PhotoButtons onPicked={startUpload} />
           </View>
         }
       />

@@ -34,7 +34,7 @@ export function PictureRow({ cards }: PictureRowProps): ReactNode {
       ))}
       {hiddenCount > 0 && (
         <View style={[styles.overflowTile, { width: tileSize, borderRadius: tileSize / 4 }]}>
-          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.4} numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4} numberOfLines={1}>
             {`+${hiddenCount}`}
           </Text>
         </View>

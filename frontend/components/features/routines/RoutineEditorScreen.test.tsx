@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { stopTestStore } from '@/test/createTestStore';
 import { buildCards, buildEntry, buildRoutine } from '@/test/factories';
 import { ErrorResponse } from '@/test/FakeServer';
-import { enterText, pressButton } from '@/test/renderApp';
+import { advanceTime, enterText, pressButton } from '@/test/renderApp';
 import {
   APPROVE_ROUTE,
   buildDraft,
@@ -119,6 +119,7 @@ describe('unsaved edits', () => {
     await editCardText(1, 'Run the tap');
 
     await pressButton('Back');
+    await advanceTime();
 
     expect(getPathname()).toBe(expectedPath);
     expect(Object.keys(store.getState().formDrafts.valuesByKey)).toHaveLength(expectedDraftCount);

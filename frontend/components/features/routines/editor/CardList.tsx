@@ -5,6 +5,7 @@ import ReorderableList from 'react-native-reorderable-list';
 
 import { contentStyles } from '@/components/layout/contentStyles';
 import { spacing } from '@/constants/layout';
+import type { Card } from '@/services/api/generated';
 
 import { MAX_CARD_COUNT } from '../routineRules';
 import { CardRow } from './CardRow';
@@ -23,7 +24,7 @@ interface CardListProps {
 export function CardList({ editor, header, footer, onOpenCard }: CardListProps): ReactNode {
   const { editContent, state } = editor;
   const { cards } = state.content;
-  const listRef = useRef<FlatList>(null);
+  const listRef = useRef<FlatList<Card>>(null);
   const measuredCardCount = useRef(cards.length);
   // When every card is pending, the routine's own badge says so.
   const hasApprovedCard = cards.some(({ status }) => status === 'approved');
@@ -44,7 +45,7 @@ export function CardList({ editor, header, footer, onOpenCard }: CardListProps):
   }
 
   return (
-    <ReorderableList
+    <ReorderableList<Card>
       ref={listRef}
       data={cards}
       keyExtractor={({ id }) => id}

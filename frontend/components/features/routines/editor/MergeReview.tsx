@@ -3,14 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 
 import { ConflictSheet } from './ConflictSheet';
-import { findOpenConflictId } from './editorState';
+import { getOpenConflictIds } from './editorState';
 import { formatChanges } from './remoteChanges';
 import type { RoutineEditor } from './useRoutineEditor';
 
 /** Replaces Save and Approve until the caregiver has resolved each conflict and acknowledged the merged changes. */
 export function MergeReview({ editor }: { editor: RoutineEditor }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const conflictId = findOpenConflictId(editor.state);
+  const [conflictId] = getOpenConflictIds(editor.state);
   const title = 'Someone else changed this routine';
 
   if (conflictId === undefined) {

@@ -67,12 +67,17 @@ export function applyOwnVersion(state: EditorState, routine: Routine, sentConten
   // Generation takes no expected_version, so its response can include someone else's write.
   if (routine.version !== state.version + 1) return applyRemoteVersion(state, routine);
   const { content } = mergeContent({ base: sentContent, local: state.content, remote: routine });
-  return { ...createEditorState(routine), content, remoteChanges: state.remoteChanges, conflictIds: state.conflictIds };
+  return {
+    ...createEditorState(routine),
+    content,
+    remoteChanges: state.remoteChanges,
+    conflictIds: getOpenConflictIds(state),
+  };
 }
 
 /** Skips a conflict whose two values a later edit made equal, or whose card was deleted. */
-export function findOpenConflictId({ conflictIds, content, savedContent }: EditorState): PartId | undefined {
-  return conflictIds.find((partId) => !isSameContent(content, takeRemotePart(content, savedContent, partId)));
+export function getOpenConflictIds({ conflictIds, content, savedContent }: EditorState): PartId[] {
+  return conflictIds.filter((partId) => !isSameContent(content, takeRemotePart(content, savedContent, partId)));
 }
 
 export function resolveConflict(state: EditorState, partId: PartId, side: 'local' | 'remote'): EditorState {
@@ -84,5 +89,5 @@ export function resolveConflict(state: EditorState, partId: PartId, side: 'local
 }
 
 export function needsMergeReview(state: EditorState): boolean {
-  return Object.keys(state.remoteChanges).length > 0 || findOpenConflictId(state) !== undefined;
+  return Object.keys(state.remoteChanges).length > 0 || getOpenConflictIds(state).length > 0;
 }
