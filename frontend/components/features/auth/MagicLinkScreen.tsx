@@ -1,11 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
 import { QueryPlaceholder } from '@/components/features/requests/QueryPlaceholder';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useAction } from '@/hooks/useAction';
 import { useRedeemMagicLinkMutation, type Session } from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
 import { startAccountSession } from '@/store/thunks/session';
@@ -17,22 +16,23 @@ export function MagicLinkScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const { token = '', next } = useLocalSearchParams<{ token?: string; next?: string }>();
   const isPasswordReset = next === 'new-password';
-  const [redeemMagicLink] = useRedeemMagicLinkMutation();
+  const [redeemMagicLink, { error, isLoading }] = useRedeemMagicLinkMutation();
   const [resetSession, setResetSession] = useState<Session | null>(null);
 
-  const { runAction, isRunning, error } = useAction(async (linkToken: string) => {
-    const session = await redeemMagicLink({ redeemMagicLinkRequest: { token: linkToken } }).unwrap();
+  const redeemToken = useCallback(async () => {
+    const { data: session } = await redeemMagicLink({ redeemMagicLinkRequest: { token } });
+    if (!session) return;
     if (isPasswordReset) setResetSession(session);
     else dispatch(startAccountSession(session));
-  });
-  const redeemToken = useEffectEvent(runAction);
-  useEffect(() => void redeemToken(token), [token]);
+  }, [dispatch, isPasswordReset, redeemMagicLink, token]);
+
+  useEffect(() => void redeemToken(), [redeemToken]);
 
   function renderStatus(): ReactNode {
     if (!error) return <EmptyState symbolId="envelope" title="Signing you in…" message="This takes a moment." />;
     // A link that lost its token is a validation_error.
     if (error.code !== 'code_expired' && error.code !== 'validation_error') {
-      return <QueryPlaceholder query={{ error, isFetching: isRunning, refetch: () => runAction(token) }} />;
+      return <QueryPlaceholder query={{ error, isFetching: isLoading, refetch: redeemToken }} />;
     }
     return (
       <EmptyState

@@ -15,12 +15,13 @@ import { countCodePoints } from '@/utils/text';
 import { formatLearnerStatus } from './learnerStatus';
 
 /** A longer nickname, or a larger text size, needs the space of the count, which then moves beside the bar. */
-const INLINE_NICKNAME_MAX_LENGTH = 10;
+const INLINE_LIMITS = { nicknameLength: 10, fontScale: 1.2 };
 
 export const LearnerCard = memo(function LearnerCard({ learner }: { learner: LearnerSummary }): ReactNode {
   const { id, nickname, avatar, done_count, total_count } = learner;
   const { fontScale } = useWindowDimensions();
-  const isCountInline = countCodePoints(nickname) * fontScale <= INLINE_NICKNAME_MAX_LENGTH;
+  const isCountInline =
+    countCodePoints(nickname) <= INLINE_LIMITS.nicknameLength && fontScale <= INLINE_LIMITS.fontScale;
   const status = formatLearnerStatus(learner);
   const count = (
     <View style={styles.count}>
@@ -36,7 +37,7 @@ export const LearnerCard = memo(function LearnerCard({ learner }: { learner: Lea
     >
       <Surface style={styles.card}>
         <View style={styles.line}>
-          <Avatar symbolId={avatar} size={60} />
+          <Avatar symbolId={avatar} size={56} />
           <View style={styles.fill}>
             <Text variant="subheading">{nickname}</Text>
             <Text variant="caption" color="textSecondary">
@@ -58,7 +59,7 @@ export const LearnerCard = memo(function LearnerCard({ learner }: { learner: Lea
 
 const styles = StyleSheet.create({
   card: { gap: 14 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   fill: { flex: 1 },
-  count: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  count: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
 });

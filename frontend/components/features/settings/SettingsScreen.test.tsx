@@ -26,6 +26,12 @@ async function renderSettings(overrides = {}) {
   return { ...app, getSavedChanges: () => app.server.getRequests(UPDATE_ROUTE).map(({ body }) => body) };
 }
 
+/** toBeChecked does not recognize Android's host switch, whose state is in `on`. */
+function isSwitchOn(label) {
+  const { on, value } = screen.getByLabelText(label).props;
+  return on ?? value;
+}
+
 async function setSwitch(label, isOn) {
   fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
   await advanceTime();
@@ -42,7 +48,7 @@ describe('switches', () => {
     await setSwitch(label, false);
 
     expect(getSavedChanges()).toEqual([expectedChanges]);
-    expect(screen.getByLabelText(label)).not.toBeChecked();
+    expect(isSwitchOn(label)).toBe(false);
   });
 
   it('moves before the server answers', async () => {
@@ -51,7 +57,7 @@ describe('switches', () => {
 
     await setSwitch('Sound', false);
 
-    expect(screen.getByLabelText('Sound')).not.toBeChecked();
+    expect(isSwitchOn('Sound')).toBe(false);
   });
 
   it('holds a second change until the first is answered', async () => {
@@ -70,7 +76,7 @@ describe('switches', () => {
 
     await setSwitch('Sound', false);
 
-    expect(screen.getByLabelText('Sound')).toBeChecked();
+    expect(isSwitchOn('Sound')).toBe(true);
     expect(screen.getByText('That change wasn’t saved')).toBeOnTheScreen();
   });
 });

@@ -13,6 +13,7 @@ import { VoiceNotice } from './VoiceNotice';
 
 const SAMPLE_SENTENCE = 'Wash your hands';
 
+/** Goes above its group, where the tab bar cannot cover it. */
 function RollbackNotice({ message }: { message: string | null }): ReactNode {
   return message !== null && <Notice tone="error" title="That change wasn’t saved" message={message} />;
 }
@@ -22,6 +23,7 @@ export function VoiceSettings(): ReactNode {
   const { settings, changeSettings, errorMessage } = useOptimisticSettings();
   return (
     <>
+      <RollbackNotice message={errorMessage} />
       <RowGroup title="Voice">
         <SwitchRow
           icon="chatbubble-ellipses"
@@ -38,7 +40,6 @@ export function VoiceSettings(): ReactNode {
           onPress={() => speech.speakText(SAMPLE_SENTENCE, settings.tts_rate)}
         />
       </RowGroup>
-      <RollbackNotice message={errorMessage} />
       <VoiceNotice />
     </>
   );
@@ -48,6 +49,7 @@ export function FeedbackSettings(): ReactNode {
   const { settings, changeSettings, errorMessage } = useOptimisticSettings();
   return (
     <>
+      <RollbackNotice message={errorMessage} />
       <RowGroup title="When a card is done">
         <SwitchRow
           icon="musical-note"
@@ -62,7 +64,6 @@ export function FeedbackSettings(): ReactNode {
           onChange={(haptics_enabled) => changeSettings({ haptics_enabled })}
         />
       </RowGroup>
-      <RollbackNotice message={errorMessage} />
     </>
   );
 }
