@@ -46,7 +46,7 @@ export function AccessCodeForm({
         label={label}
         value={field.value}
         error={fieldState.error?.message}
-        placeholder={splitCode('•'.repeat(codeLength)).join(' ')}
+        placeholder={splitCode('–'.repeat(codeLength)).join(' ')}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

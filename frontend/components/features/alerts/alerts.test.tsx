@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { selectAreAlertsOn } from '@/store/selectors';
 import { learnerModeUnlocked } from '@/store/slices/sessionSlice';
 import { enableAlerts } from '@/store/thunks/notifications';
 import { emitAppStateChange, emitLearnerEvent } from '@/test/appEvents';
@@ -174,12 +175,12 @@ describe('AlertsOffer', () => {
 
 describe('AlertsRow', () => {
   it('turns alerts on', async () => {
-    await renderApp(SETTINGS_PATH);
+    const { store } = await renderApp(SETTINGS_PATH);
 
     fireEvent(screen.getByLabelText('Alerts'), 'valueChange', true);
     await advanceTime();
 
-    expect(screen.getByLabelText('Alerts')).toBeChecked();
+    expect(selectAreAlertsOn(store.getState())).toBe(true);
   });
 
   it('opens the system settings after a denial', async () => {
@@ -191,12 +192,12 @@ describe('AlertsRow', () => {
   });
 
   it('is on after the permission is granted in the system settings', async () => {
-    const { adapters } = await renderWithPermission(SETTINGS_PATH, 'denied');
+    const { store, adapters } = await renderWithPermission(SETTINGS_PATH, 'denied');
     await pressButton(/^Alerts are off/);
     adapters.notifications.getPermission.mockResolvedValue('granted');
 
     await emitAppStateChange('active');
 
-    expect(screen.getByLabelText('Alerts')).toBeChecked();
+    expect(selectAreAlertsOn(store.getState())).toBe(true);
   });
 });

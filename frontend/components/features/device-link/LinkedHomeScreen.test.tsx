@@ -99,6 +99,19 @@ describe('Sign in to edit', () => {
     expect(await adapters.secureStorage.getItem('pictostep.credentials')).not.toContain('account-token');
   });
 
+  it('revokes a sign-in that completes after Learner mode has started', async () => {
+    const { server } = await renderLinkedHome({
+      'POST /auth/login': () => new Promise((resolve) => setTimeout(() => resolve(buildSession()), 5000)),
+    });
+    await signInToEdit();
+    await pressButton('Close');
+    await pressButton('Start learner mode');
+
+    await advanceTime(5000);
+
+    expect(server.getRequests('POST /auth/logout')).toMatchObject([{ token: 'account-token' }]);
+  });
+
   it('warns of unsent checks before unlinking this phone', async () => {
     const { store, server, adapters } = await renderLinkedHome({
       'POST /completions': new ErrorResponse(503, 'service_unavailable'),

@@ -14,6 +14,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectAppMode } from '@/store/selectors';
 
 import { LinkedPhonePicture } from './PhonePictures';
+import { UnlinkPhoneRow } from './UnlinkPhoneRow';
 import { useSyncStatus } from './useSyncStatus';
 import { useUnlinkPhone } from './useUnlinkPhone';
 
@@ -50,13 +51,7 @@ export function LinkedPhonePanel({ onReplace }: { onReplace: () => void }): Reac
           description={syncStatus?.isStale ? 'Open Pictostep on that phone and check that it’s online.' : undefined}
         />
         <Row icon="swap-horizontal" label="Link a different phone" onPress={onReplace} />
-        <Row
-          icon="unlink"
-          label="Unlink phone"
-          isDestructive
-          isDisabled={unlinking.isRunning}
-          onPress={unlinking.runAction}
-        />
+        <UnlinkPhoneRow action={unlinking} />
       </RowGroup>
       <ErrorNotice error={unlinking.error} />
     </>

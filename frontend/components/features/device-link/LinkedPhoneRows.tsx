@@ -6,6 +6,7 @@ import { ErrorNotice } from '@/components/features/requests/ErrorNotice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 
+import { UnlinkPhoneRow } from './UnlinkPhoneRow';
 import { useSyncStatus } from './useSyncStatus';
 import { useUnlinkPhone } from './useUnlinkPhone';
 
@@ -24,15 +25,7 @@ export function LinkedPhoneRows(): ReactNode {
           description={syncStatus ? `Synced ${syncStatus.ageText}` : 'Show the cards on a second phone or tablet.'}
           onPress={() => router.navigate(`/learner/${learner.id}/link-phone`)}
         />
-        {syncStatus && (
-          <Row
-            icon="unlink"
-            label="Unlink phone"
-            isDestructive
-            isDisabled={unlinking.isRunning}
-            onPress={unlinking.runAction}
-          />
-        )}
+        {syncStatus && <UnlinkPhoneRow action={unlinking} />}
       </RowGroup>
       <ErrorNotice error={unlinking.error} />
     </>

@@ -3,9 +3,19 @@ import type { ReactNode } from 'react';
 import { CredentialsSignIn } from '@/components/features/auth/CredentialsSignIn';
 import { Sheet } from '@/components/layout/Sheet';
 import { Notice } from '@/components/ui/Notice';
-import type { LearnerSettings } from '@/services/api/generated';
+import type { LearnerSettings, Session } from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
-import { signInAsMember } from '@/store/thunks/session';
+import { selectAppMode } from '@/store/selectors';
+import { endTemporarySession, signInAsMember } from '@/store/thunks/session';
+import type { AppThunk } from '@/store/types';
+
+function startEditingSession(session: Session, learnerId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(signInAsMember(session, learnerId));
+    // A slow sign-in can complete after Learner mode has started.
+    if (selectAppMode(getState()) === 'learner') await dispatch(endTemporarySession());
+  };
+}
 
 interface MemberSignInSheetProps {
   learner: LearnerSettings;
@@ -20,7 +30,7 @@ export function MemberSignInSheet({ learner, onClose }: MemberSignInSheetProps):
         icon="shield-checkmark"
         message={`Only ${learner.nickname}’s routines will show. You’re signed out when learner mode starts, or after 5 minutes without a touch.`}
       />
-      <CredentialsSignIn onSignedIn={(session) => dispatch(signInAsMember(session, learner.id))} />
+      <CredentialsSignIn onSignedIn={(session) => dispatch(startEditingSession(session, learner.id))} />
     </Sheet>
   );
 }

@@ -35,7 +35,7 @@ export function PairingPicture({ avatar }: { avatar: string }): ReactNode {
           </View>
         ))}
       </View>
-      <Icon name="arrow-forward" size={30} color="onPictureTile" />
+      <Icon name="arrow-forward" size={30} color="infoText" />
       <LearnerPhone avatar={avatar} />
     </View>
   );
@@ -61,7 +61,7 @@ const useStyles = createStyleHook((colors) => ({
     gap: spacing.screen,
     padding: spacing.card,
     borderRadius: radius.card,
-    backgroundColor: colors.pictureTile,
+    backgroundColor: colors.infoTint,
   },
   circle: {
     width: 144,

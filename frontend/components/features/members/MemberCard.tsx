@@ -66,7 +66,7 @@ const useStyles = createStyleHook((colors) => ({
   nameBesideButton: { marginRight: spacing.section },
   removeButton: {
     position: 'absolute',
-    top: spacing.tiny,
+    top: spacing.small,
     right: spacing.small,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
