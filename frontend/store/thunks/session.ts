@@ -1,4 +1,4 @@
-import { toThrowable, type RequestError } from '@/services/api/errors';
+import { toRequestError, toThrowable, type RequestError } from '@/services/api/errors';
 import { api, type DeviceSession, type Session } from '@/services/api/generated';
 
 import { deviceLinked, localDataCleared, signedIn, temporarySessionEnded } from '../actions';
@@ -75,7 +75,7 @@ export function signInAsMember(session: Session, learnerId: string): AppThunk<Pr
     );
     if (error) {
       await dispatch(endTemporarySession());
-      throw toThrowable(error.code === 'access_revoked' ? NOT_A_MEMBER_ERROR : error);
+      throw toThrowable(error.code === 'access_revoked' ? NOT_A_MEMBER_ERROR : toRequestError(error));
     }
     dispatch(temporarySessionStarted(session.account));
   };

@@ -12,11 +12,16 @@ const metricsBySizeClass = {
   tablet: { padding: 36, gap: 22, tileSize: 92, sentenceSize: 52, buttonHeight: 120 },
 };
 
-export type LearnerLayout = typeof metricsBySizeClass.phone & {
+export interface LearnerLayout {
+  padding: number;
+  gap: number;
+  tileSize: number;
+  sentenceSize: number;
+  buttonHeight: number;
   contentWidth: number;
   isCompact: boolean;
   isLandscape: boolean;
-};
+}
 
 /** Learner mode fills the screen without scrolling, so its sizes follow the window. */
 export function useLearnerLayout(): LearnerLayout {
