@@ -28,7 +28,7 @@ test.describe('with 30 days of history', () => {
     await pressButton(page, /^Good morning/);
     await captureScreen(page, 'today/entry-sheet', ['tablet']);
     await context.setOffline(true);
-    await pressButton(page, 'Start this routine now');
+    await pressButton(page, 'Clear start time');
     await expect(page.getByRole('alert')).toBeVisible();
     await captureScreen(page, 'today/entry-sheet-offline');
     await pressButton(page, 'Close');

@@ -7,6 +7,7 @@ import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { SyncEntry } from '@/services/api/generated';
+import { useAppSelector } from '@/store/hooks';
 import { getEntryProgress } from '@/utils/progress';
 
 import { isRewardEarned } from './dayEntries';
@@ -25,7 +26,10 @@ export function EntryCard({ entry, onPress }: EntryCardProps): ReactNode {
   const { cards, doneCount, totalCount } = getEntryProgress(entry.snapshot.cards, entry.completions);
   const summary = formatScheduleSummary(entry);
   const hasEarnedReward = isRewardEarned(entry);
-  const isStarted = entry.started_at !== null && !hasEarnedReward;
+  const isStartedLocally = useAppSelector((state) =>
+    state.learnerActivity.manualStarts.some(({ entryId }) => entryId === entry.id),
+  );
+  const isStarted = (entry.started_at !== null || isStartedLocally) && !hasEarnedReward;
 
   const content = (
     <Surface>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCards, buildCompletion, buildEntry, buildSnapshot } from '@/test/factories';
+import { buildCards, buildCompletion, buildEntry, buildLinkedDevice, buildSnapshot } from '@/test/factories';
 import { advanceTime, pressButton } from '@/test/renderApp';
 import { confirmPickerValue, pressControl, renderSchedule } from '@/test/renderSchedule';
 
@@ -13,9 +13,9 @@ const handlers = {
   'DELETE /repeat-rules/rule-1': null,
 };
 
-async function openEntrySheet(overrides = {}) {
+async function openEntrySheet(overrides = {}, settings = {}) {
   const entry = buildEntry(overrides);
-  const app = await renderSchedule(`today?date=${entry.date}`, { entries: [entry], handlers });
+  const app = await renderSchedule(`today?date=${entry.date}`, { entries: [entry], settings, handlers });
   await pressButton(entry.snapshot ? /^Good morning/ : 'Options for Good morning');
   return app;
 }
@@ -145,6 +145,24 @@ it('starts the routine and closes', async () => {
 
   expect(server.getRequests('POST /schedule/entry-1/start')).toHaveLength(1);
   expect(screen.queryByText('Edit routine')).toBeNull();
+});
+
+it('starts the routine on a shared phone while offline', async () => {
+  const { server } = await openEntrySheet();
+  server.isReachable = false;
+
+  await pressButton('Start this routine now');
+
+  expect(screen.getByText('Started')).toBeOnTheScreen();
+});
+
+it('reports a start that cannot reach the linked phone', async () => {
+  const { server } = await openEntrySheet({}, { device: buildLinkedDevice() });
+  server.isReachable = false;
+
+  await pressButton('Start this routine now');
+
+  expect(screen.getByText(/Can’t reach Pictostep/)).toBeOnTheScreen();
 });
 
 it('shows the error of a failed change', async () => {

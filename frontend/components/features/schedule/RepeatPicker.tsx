@@ -49,6 +49,7 @@ export function RepeatPicker({ repeatDays, onChange }: RepeatPickerProps): React
             <Chip
               key={preset.label}
               label={preset.label}
+              isWide
               variant={isSelected ? 'selected' : 'outlined'}
               onPress={() => onChange(isSelected ? [] : preset.repeatDays)}
             />

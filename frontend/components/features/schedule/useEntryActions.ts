@@ -10,6 +10,8 @@ import {
   type SnapshotCard,
 } from '@/services/api/generated';
 import type { Confirmation } from '@/services/device/types';
+import { useAppDispatch } from '@/store/hooks';
+import { routineStarted } from '@/store/slices/learnerActivitySlice';
 
 import type { DayEntry } from './dayEntries';
 import { formatInlineDate } from './scheduleText';
@@ -26,7 +28,8 @@ interface EntryActions {
 
 /** Runs one change to `entry` at a time. `onFinished` follows the changes whose result shows on the day's list. */
 export function useEntryActions(entry: DayEntry, onFinished: () => void): EntryActions {
-  const { today } = useLearner();
+  const dispatch = useAppDispatch();
+  const { learner, today } = useLearner();
   const { dialogs } = useAdapters();
   const [sendStart, { isLoading: isStarting }] = useStartScheduleEntryMutation();
   const [sendSkip] = useSkipCardMutation();
@@ -42,8 +45,17 @@ export function useEntryActions(entry: DayEntry, onFinished: () => void): EntryA
     },
   );
 
+  async function startEntry(): Promise<void> {
+    const request = sendStart({ id });
+    // Without a linked phone, Learner mode runs on this one and needs no server.
+    const canStartLocally = (await request).error?.code === 'network_error' && learner.device === null;
+    if (canStartLocally) dispatch(routineStarted({ entryId: id, startedAt: Date.now() }));
+    else await request.unwrap();
+    onFinished();
+  }
+
   return {
-    startEntry: () => runAction(() => sendStart({ id }).unwrap().then(onFinished)),
+    startEntry: () => runAction(startEntry),
     skipCard: (card) =>
       runAction(() => sendSkip({ id, skipCardRequest: { card_id: card.id } }).unwrap(), {
         title: `Skip “${card.text}” today?`,
