@@ -22,6 +22,7 @@ class Migration(migrations.Migration):
                 ("email", models.EmailField(max_length=254, unique=True)),
                 ("display_name", models.CharField(max_length=40)),
                 ("is_email_verified", models.BooleanField(default=False)),
+                ("requires_security_review", models.BooleanField(default=False)),
                 ("created_at", models.DateTimeField(auto_now_add=True)),
             ],
             options={

@@ -72,7 +72,7 @@ def change_password(*, auth_token: AuthToken, new_password: str, current_passwor
     """Set the password of the user behind `auth_token`, and revoke their other sign-ins."""
     user = auth_token.user
     if _is_current_password_required(auth_token):
-        _check_current_password(user=user, current_password=current_password)
+        _check_current_password(user=user, current_password=current_password, new_password=new_password)
     _set_validated_password(user=user, password=new_password, field_name="new_password")
     user.requires_security_review = False
     with transaction.atomic():
@@ -97,12 +97,12 @@ def _is_current_password_required(auth_token: AuthToken) -> bool:
     return auth_token.user.has_usable_password() and not is_reset_allowed
 
 
-def _check_current_password(*, user: Caregiver, current_password: str) -> None:
-    if not current_password:
-        raise InvalidFieldError("current_password", "Enter your current password.")
+def _check_current_password(*, user: Caregiver, current_password: str, new_password: str) -> None:
     with WRONG_PASSWORDS_PER_EMAIL.count_failure(user.email):
-        if not user.check_password(current_password):
-            raise InvalidFieldError("current_password", "That isn't your current password.")
+        # In a retry after a lost response, `new_password` is already the current one.
+        if not (user.check_password(current_password) or user.check_password(new_password)):
+            message = "That isn't your current password." if current_password else "Enter your current password."
+            raise InvalidFieldError("current_password", message)
 
 
 def _set_validated_password(*, user: Caregiver, password: str, field_name: str) -> None:

@@ -30,6 +30,10 @@ def test_change_password_replaces_the_password(owner, owner_client):
     assert post_sign_in(owner.email, NEW_PASSWORD).status_code == 200
 
 
+def test_retried_password_change_succeeds(owner_client):
+    assert [post_password(owner_client, current_password=PASSWORD).status_code for _ in range(2)] == [200, 200]
+
+
 def test_change_password_revokes_only_other_sign_ins(owner, owner_client):
     other_client = create_caregiver_client(owner)
 
@@ -81,7 +85,15 @@ def test_magic_link_sign_in_needs_no_current_password_for_15_minutes(owner, adva
 def test_magic_link_sign_in_resets_the_password_only_once(owner):
     client = TokenClient(sign_in_by_magic_link(owner.email)["token"])
 
-    assert [post_password(client).status_code for _ in range(2)] == [200, 400]
+    post_password(client)
+
+    assert post_password(client, new_password="a-third-long-password").status_code == 400
+
+
+def test_retried_password_reset_succeeds(owner):
+    client = TokenClient(sign_in_by_magic_link(owner.email)["token"])
+
+    assert [post_password(client).status_code for _ in range(2)] == [200, 200]
 
 
 def test_account_without_a_password_can_set_one_at_any_time(db, advance_clock):
