@@ -45,9 +45,9 @@ def _apply_approved_version(routine: Routine) -> None:
     cancel_entries(routine.entries.filter(date__lt=today, snapshot=None), revision=learner.revision)
     entries = routine.entries.filter(date__gte=today, is_cancelled=False)
     entries.filter(Q(snapshot=None) | Q(date__gt=today, is_reused=False)).exclude(snapshot=snapshot).update(
-        snapshot=snapshot, total_count=snapshot.card_count, done_count=0, revision=learner.revision
+        snapshot=snapshot, skipped_card_ids=[], total_count=snapshot.card_count, done_count=0, revision=learner.revision
     )
-    # A phone whose clock runs ahead can have checked cards on a future date.
+    # A future date can have checks, from a phone with a fast clock or from before a time zone change.
     for entry in entries.filter(revision=learner.revision, last_activity_at__isnull=False):
         save_progress(entry)
     entries.filter(snapshot=snapshot).exclude(newer_snapshot=None).update(newer_snapshot=None)

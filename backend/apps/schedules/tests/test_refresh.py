@@ -4,7 +4,7 @@ import pytest
 
 from test.clients import get_error
 from test.routine_factories import CardFactory
-from test.schedule_api import get_values
+from test.schedule_api import build_completion, get_values
 
 
 @pytest.mark.parametrize(
@@ -69,6 +69,16 @@ def test_refresh_that_leaves_only_checked_cards_earns_the_reward(api, routine):
     api.edit_routine(routine, cards=entry["snapshot"]["cards"][:2])
 
     assert api.refresh_entry(entry)["reward_earned_at"] == "2027-01-11T08:00:00Z"
+
+
+def test_checks_made_offline_before_a_refresh_count_for_the_surviving_cards(api, device_api, routine):
+    entry = api.schedule_routine(routine)
+    offline_items = [build_completion(entry, 0), build_completion(entry, 1)]
+    api.edit_routine(routine, cards=entry["snapshot"]["cards"][1:])
+    api.refresh_entry(entry)
+
+    assert device_api.upload_completions(*offline_items) == ["rejected", "accepted"]
+    assert api.get_progress(entry) == (1, 4)
 
 
 def test_refresh_omits_a_card_that_is_still_pending(api, routine):

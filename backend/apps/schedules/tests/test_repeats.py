@@ -93,6 +93,15 @@ def test_days_without_requests_appear_in_progress(api, routine, clock, change_sc
     assert get_progress_titles(api) == dict.fromkeys(["2027-01-11", "2027-01-18", "2027-01-25"], "Good morning")
 
 
+def test_repeats_have_no_gap_after_months_without_requests(api, routine, clock):
+    api.schedule_routine(routine, repeat_days=[1])
+    clock.shift(timedelta(weeks=30))
+
+    (past_routine,) = api.get_json("/schedule/history")["results"]
+
+    assert (past_routine["last_date"], past_routine["use_count"]) == ("2027-08-09", 31)
+
+
 def test_stopping_a_rule_keeps_only_today(api, routine):
     entry = api.schedule_routine(routine, repeat_days=WEEKDAYS)
 

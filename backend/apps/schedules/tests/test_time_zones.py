@@ -109,3 +109,28 @@ def test_time_zone_change_to_an_earlier_date_removes_the_future_from_history(api
 
     (result,) = api.get_json("/schedule/history")["results"]
     assert (result["last_date"], result["use_count"]) == ("2027-01-11", 1)
+
+
+def test_edit_clears_the_skips_of_a_date_that_a_time_zone_change_made_future(api, routine, clock):
+    set_time_zone(api, AUCKLAND)
+    clock.move_to("2027-01-12T07:00:00+13:00")
+    entry = api.schedule_routine(routine)
+    api.skip_card(entry, 0)
+    api.check_cards(entry, [1])
+    set_time_zone(api, LOS_ANGELES)
+
+    api.edit_routine(routine, cards=entry["snapshot"]["cards"][:1])
+
+    assert get_values(api.get_entry(entry)["snapshot"]["cards"], "text") == ["Card 1"]
+
+
+def test_time_zone_change_to_a_later_date_moves_the_phones_window(api, device_api, routine, clock):
+    set_time_zone(api, LOS_ANGELES)
+    clock.move_to("2027-01-11T10:00:00-08:00")
+    api.schedule_routine(routine, repeat_days=EVERY_DAY)
+    cursor = device_api.get_json("/sync")["cursor"]
+
+    set_time_zone(api, AUCKLAND)
+
+    entries = device_api.get_json("/sync", since=cursor)["entries"]
+    assert get_values(entries, "date") == [f"2027-01-{day}" for day in range(11, 19)]
