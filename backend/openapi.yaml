@@ -328,8 +328,8 @@ paths:
   /completions:
     post:
       operationId: uploadCompletions
-      description: Answers each item, in request order. An unlinked phone can upload
-        its earlier checks once.
+      description: Answers each item, in request order. An unlinked phone gets one
+        last upload of its earlier checks.
       tags:
       - Schedule
       requestBody:

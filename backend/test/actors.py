@@ -1,5 +1,8 @@
 """Every kind of caller, relative to one learner."""
 
+from datetime import timedelta
+
+import time_machine
 from rest_framework.test import APIClient
 
 from apps.learners.services.devices import unlink_device
@@ -16,7 +19,8 @@ def create_actor_clients(learner):
     remove_member(user=learner.owner, learner_id=learner.id, member_user_id=removed_user.id)
 
     unlinked_phone_client = create_device_client(DeviceLinkFactory(learner=learner))
-    unlink_device(user=learner.owner, learner_id=learner.id)
+    with time_machine.travel(-timedelta(hours=1)):
+        unlink_device(user=learner.owner, learner_id=learner.id)
 
     return {
         "anonymous": APIClient(),

@@ -18,7 +18,7 @@ def create_caregiver_client(user):
 
 
 def create_device_client(device_link):
-    token = generate_token(DEVICE_TOKEN_PREFIX)
+    token = DEVICE_TOKEN_PREFIX + generate_token()
     device_link.token_digest = hash_token(token)
     device_link.save(update_fields=["token_digest"])
     return TokenClient(token)

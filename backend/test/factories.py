@@ -54,6 +54,7 @@ class DeviceLinkFactory(DjangoModelFactory):
 
     learner = factory.SubFactory(LearnerFactory)
     created_by = factory.SelfAttribute("learner.owner")
+    code_digest = factory.Sequence(str)
     device_id = "device-1"
     expires_at = factory.LazyFunction(timezone.now)
     linked_at = factory.LazyFunction(timezone.now)

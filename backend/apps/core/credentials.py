@@ -9,8 +9,13 @@ from django.utils.crypto import get_random_string, salted_hmac
 CODE_ALPHABET = "34679ACDEFGHJKMNPRTWXY"
 
 
-def generate_token(prefix: str = "") -> str:
-    return prefix + secrets.token_hex(32)
+def generate_token() -> str:
+    return secrets.token_hex(32)
+
+
+def derive_token(seed: str) -> str:
+    """Return a token that only SECRET_KEY can compute from `seed`, so that a retry gets it without it being stored."""
+    return salted_hmac("pictostep.token", seed, algorithm="sha256").hexdigest()
 
 
 def hash_token(token: str) -> str:

@@ -1,5 +1,6 @@
 import uuid
-from datetime import date
+from datetime import date, datetime, timedelta
+from typing import ClassVar
 from zoneinfo import ZoneInfo
 
 from django.db import models
@@ -11,6 +12,7 @@ from apps.accounts.models import Caregiver
 NICKNAME_MAX_LENGTH = 20
 MIN_TTS_RATE = 0.5
 MAX_TTS_RATE = 1.5
+CLOCK_SKEW_TOLERANCE = timedelta(minutes=1)
 
 
 class Learner(models.Model):
@@ -66,10 +68,12 @@ class Membership(models.Model):
 
 
 class AccessCode(models.Model):
-    """A single-use code that gives access to a learner. Using it clears `code_digest`."""
+    """A single-use code that gives access to a learner."""
+
+    IS_UNUSED: ClassVar[Q]
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
-    code_digest = models.CharField(max_length=64, unique=True, null=True)
+    code_digest = models.CharField(max_length=64, unique=True)
     expires_at = models.DateTimeField()
 
     class Meta:
@@ -77,6 +81,8 @@ class AccessCode(models.Model):
 
 
 class Invite(AccessCode):
+    IS_UNUSED = Q(used_by=None)
+
     learner = models.ForeignKey(Learner, on_delete=models.CASCADE, related_name="invites")
     created_by = models.ForeignKey(Caregiver, on_delete=models.CASCADE, related_name="+")
     used_by = models.ForeignKey(Caregiver, on_delete=models.CASCADE, null=True, related_name="+")
@@ -90,6 +96,8 @@ class DeviceLinkQuerySet(models.QuerySet["DeviceLink"]):
 class DeviceLink(AccessCode):
     """A pairing code, then (from `linked_at` to `unlinked_at`) the learner phone that claimed it."""
 
+    IS_UNUSED = Q(linked_at=None)
+
     learner = models.ForeignKey(Learner, on_delete=models.CASCADE, related_name="device_links")
     created_by = models.ForeignKey(Caregiver, on_delete=models.SET_NULL, null=True, related_name="+")
     device_id = models.CharField(max_length=64, null=True)
@@ -98,6 +106,10 @@ class DeviceLink(AccessCode):
     unlinked_at = models.DateTimeField(null=True)
     last_synced_at = models.DateTimeField(null=True)
     has_voice = models.BooleanField(null=True)
+    # The largest observed lead of the phone's clock over the server's.
+    clock_skew = models.DurationField(default=timedelta)
+    # Set by the first upload after `unlinked_at`.
+    last_upload_expires_at = models.DateTimeField(null=True)
 
     objects = DeviceLinkQuerySet.as_manager()
 
@@ -109,3 +121,7 @@ class DeviceLink(AccessCode):
                 name="device_link_unique_linked",
             )
         ]
+
+    def was_linked_at(self, device_time: datetime) -> bool:
+        """Return whether `device_time`, a reading of the phone's clock, precedes the unlinking."""
+        return self.unlinked_at is None or device_time - self.unlinked_at < self.clock_skew + CLOCK_SKEW_TOLERANCE

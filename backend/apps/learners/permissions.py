@@ -2,6 +2,7 @@
 
 from typing import TYPE_CHECKING
 
+from django.utils import timezone
 from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 
@@ -32,7 +33,10 @@ class IsLinkedDevice(IsCaregiverOrLinkedDevice):
 
 
 class CanUploadCompletions(BasePermission):
-    """Also admits an unlinked phone, until the view calls finish_last_upload."""
+    """Also admits an unlinked phone, until its last upload expires."""
 
     def has_permission(self, request: Request, view: "APIView") -> bool:
+        device_link = get_device_link(request)
+        if device_link and device_link.last_upload_expires_at and device_link.last_upload_expires_at <= timezone.now():
+            raise AccessRevokedError
         return request.auth is not None

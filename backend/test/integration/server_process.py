@@ -4,7 +4,9 @@ import os
 import socket
 import subprocess
 import sys
+from collections.abc import Iterator
 from contextlib import contextmanager
+from pathlib import Path
 from urllib.parse import urlsplit
 
 import httpx
@@ -14,7 +16,7 @@ from django.db import connection
 TIMEOUT_SECONDS = 60
 
 
-def build_production_environment(**variables):
+def build_production_environment(**variables: str) -> dict[str, str]:
     database_url = urlsplit(os.environ["DATABASE_URL"])
     return {
         **os.environ,
@@ -26,7 +28,7 @@ def build_production_environment(**variables):
 
 
 @contextmanager
-def run_server(*, log_path, **variables):
+def run_server(*, log_path: Path, **variables: str) -> Iterator[httpx.Client]:
     """Yield an HTTP client that sends the headers of a TLS-terminating proxy.
 
     The server inherits a listening socket, so a request waits in its backlog until the server has started.

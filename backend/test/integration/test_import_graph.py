@@ -36,4 +36,4 @@ def test_apps_have_no_import_cycle():
 def test_production_code_imports_neither_dev_nor_test():
     names = set().union(*map(list_imported_names, [*APP_DIRECTORIES, settings.BASE_DIR / "config"]))
 
-    assert {name for name in names if name.split(".")[0] in ("dev", "test")} == set()
+    assert {name for name in names if name.split(".")[0] in ("benchmark", "dev", "test")} == set()

@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Q
 
 from apps.accounts.models import Caregiver
 from apps.core.errors import PermissionDeniedError
@@ -13,7 +14,7 @@ from apps.learners.services.access_codes import (
     WRONG_CODES_PER_CLIENT,
     IssuedCode,
     issue_code,
-    lock_open_code,
+    lock_code,
     revoke_open_codes,
 )
 from apps.learners.services.devices import revoke_device_links
@@ -43,10 +44,10 @@ def join_by_code(*, user: Caregiver, code: str, client_address: str) -> Learner:
         WRONG_CODES_PER_CLIENT.count_failure(client_address),
         transaction.atomic(),
     ):
-        invite = lock_open_code(Invite, code=code)
+        is_retry = Q(used_by=user, learner__in=user.memberships.values("learner_id"))
+        invite = lock_code(Invite, code=code, is_retry=is_retry)
         if not invite.learner.memberships.filter(user=user).exists():
             create_membership(user=user, learner=invite.learner, role=Role.CO)
-            invite.code_digest = None
             invite.used_by = user
             invite.save()
             publish_learner_change(learner=invite.learner)

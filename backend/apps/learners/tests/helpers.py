@@ -13,5 +13,5 @@ def post_join(client, code):
     return client.post("/invites/join", {"code": code})
 
 
-def post_claim(code):
-    return APIClient().post("/links/claim", {"code": code, "device_id": "device-2"})
+def post_claim(code, device_id="device-2"):
+    return APIClient().post("/links/claim", {"code": code, "device_id": device_id})

@@ -54,6 +54,21 @@ def test_existing_member_does_not_use_the_code_up(owner_client, non_member_clien
     assert post_join(non_member_client, code).json()["role"] == "co"
 
 
+def test_retried_join_returns_the_same_learner(non_member_client, code):
+    joined_learner = post_join(non_member_client, code).json()
+
+    assert post_join(non_member_client, code).json() == joined_learner
+
+
+def test_removed_member_cannot_rejoin_with_their_used_code(owner_client, learner, code):
+    user = CaregiverFactory()
+    client = create_caregiver_client(user)
+    post_join(client, code)
+    owner_client.delete(f"/learners/{learner.id}/members/{user.id}")
+
+    assert get_error(post_join(client, code)) == (410, "code_expired")
+
+
 def test_new_invite_keeps_earlier_ones_open(owner_client, non_member_client, learner, code):
     create_invite_code(owner_client, learner)
 

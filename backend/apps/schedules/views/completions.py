@@ -1,4 +1,4 @@
-from datetime import datetime
+from contextlib import suppress
 
 from drf_spectacular.utils import extend_schema
 from rest_framework.exceptions import ValidationError
@@ -9,7 +9,7 @@ from rest_framework.views import APIView
 from apps.core.views import validate_input
 from apps.learners.authentication import get_device_link
 from apps.learners.permissions import CanUploadCompletions
-from apps.learners.services.devices import finish_last_upload
+from apps.learners.services.devices import record_device_upload
 from apps.schedules.selectors.entries import get_accessible_learner_ids
 from apps.schedules.serializers.completions import (
     CompletionInputSerializer,
@@ -29,16 +29,16 @@ class CompletionsView(APIView):
         responses=CompletionResultsSerializer,
     )
     def post(self, request: Request) -> Response:
-        """Answers each item, in request order. An unlinked phone can upload its earlier checks once."""
+        """Answers each item, in request order. An unlinked phone gets one last upload of its earlier checks."""
         raw_items = validate_input(UploadCompletionsSerializer, request.data)["completions"]
-        device_link = get_device_link(request)
-        items = _parse_valid_items(raw_items, latest_checked_at=device_link.unlinked_at if device_link else None)
+        items = _parse_valid_items(raw_items)
+        if device_link := get_device_link(request):
+            record_device_upload(device_link=device_link, check_times=[item["checked_at"] for item in items.values()])
+            items = {index: item for index, item in items.items() if device_link.was_linked_at(item["checked_at"])}
 
         accepted_indexes = set()
         for learner_id in get_accessible_learner_ids(request, {item["scheduled_id"] for item in items.values()}):
             accepted_indexes |= record_completions(learner_id=learner_id, items_by_index=items)
-        if device_link:
-            finish_last_upload(device_link=device_link)
 
         results = [
             {"id": _get_item_id(raw_item), "status": "accepted" if index in accepted_indexes else "rejected"}
@@ -47,16 +47,12 @@ class CompletionsView(APIView):
         return Response({"results": results})
 
 
-def _parse_valid_items(raw_items: list[object], *, latest_checked_at: datetime | None) -> dict[int, CompletionInput]:
+def _parse_valid_items(raw_items: list[object]) -> dict[int, CompletionInput]:
     serializer = CompletionInputSerializer()
     items_by_index = {}
     for index, raw_item in enumerate(raw_items):
-        try:
-            item = serializer.run_validation(raw_item)
-        except ValidationError:
-            continue
-        if latest_checked_at is None or item["checked_at"] <= latest_checked_at:
-            items_by_index[index] = item
+        with suppress(ValidationError):
+            items_by_index[index] = serializer.run_validation(raw_item)
     return items_by_index
 
 
