@@ -42,6 +42,7 @@ async function expectNoAccessibilityViolations(page: Page, name: string) {
 
 /** Saves `screenshots/<name>.<variant>.png` in light, dark and each given variant, and runs axe in both themes. */
 export async function captureScreen(page: Page, name: string, variants: Variant[] = []) {
+  await page.waitForTimeout(ANIMATION_SETTLE_MS);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await saveScreenshot(page, name, colorScheme);

@@ -78,6 +78,12 @@ describe('the current routine', () => {
     expect(describeView(toTimestamp(time, '2027-01-13'), entries)).toBe(expectedView);
   });
 
+  it('is not yesterday’s when a caregiver checks its forgotten card in the morning', () => {
+    const completions = [buildCompletion('card-1', { checked_at: toTimestamp('07:00', '2027-01-13') })];
+
+    expect(describeView(toTimestamp('07:01', '2027-01-13'), [{ ...bedtime, completions }])).toBe('empty');
+  });
+
   it('follows the date and time in the learner’s time zone', () => {
     expect(describeView('2027-01-11T18:00:00Z', [morning], { timeZone: 'Pacific/Auckland' })).toBe('card morning');
   });

@@ -36,6 +36,15 @@ function isRecentlyActive({ lastActivityAt }: RoutineState, now: number): boolea
   return now - lastActivityAt < IDLE_TIMEOUT_MS;
 }
 
+/** Checking yesterday's card in the morning is a caregiver's correction, not a routine in progress. */
+function isActiveSinceItsDate(routine: RoutineState, { now, timeZone }: LearnerViewInput): boolean {
+  let activeSince = now;
+  for (const activityTime of routine.activityTimes) {
+    if (activeSince - activityTime < IDLE_TIMEOUT_MS) activeSince = activityTime;
+  }
+  return activeSince < now && getZonedDate(activeSince, timeZone) === routine.entry.date;
+}
+
 /** Wall-clock milliseconds since the start time: negative before it, and -Infinity for an untimed routine. */
 function getMsSinceStartTime({ entry }: RoutineState, wallClock: string): number {
   if (entry.start_time === null) return -Infinity;
@@ -86,7 +95,7 @@ export function getLearnerView(input: LearnerViewInput): LearnerView {
     getEntriesOnDate(input.entries, date).map((entry) => getRoutineState(entry, input.manualStarts));
   const dayRoutines = getRoutinesOn(today);
   const overnightRoutines = getRoutinesOn(shiftDate(today, -1)).filter((routine) =>
-    isRecentlyActive(routine, input.now),
+    isActiveSinceItsDate(routine, input),
   );
   const routines = [...overnightRoutines, ...dayRoutines];
 

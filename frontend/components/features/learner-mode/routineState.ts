@@ -9,23 +9,27 @@ export interface RoutineState extends EntryProgress {
   currentCardIndex: number;
   /** The last check of a finished routine; null while a card is left. */
   finishingCompletion: Completion | null;
-  /** Epoch milliseconds of the last manual start or check; 0 when there was none. */
+  /** Epoch milliseconds of each manual start and check, latest first. */
+  activityTimes: number[];
+  /** 0 without any activity. */
   lastActivityAt: number;
 }
 
 export function getRoutineState(entry: SyncEntry, manualStarts: readonly ManualStart[]): RoutineState {
   const progress = getEntryProgress(entry.snapshot.cards, entry.completions);
   const checks = progress.cards.flatMap(({ completion }) => completion ?? []).sort(compareCheckTimes);
+  const activityTimes = [
+    ...(entry.started_at === null ? [] : [Date.parse(entry.started_at)]),
+    ...manualStarts.filter(({ entryId }) => entryId === entry.id).map(({ startedAt }) => startedAt),
+    ...entry.completions.map(({ checked_at }) => Date.parse(checked_at)),
+  ].sort((first, second) => second - first);
   return {
     ...progress,
     entry,
     currentCardIndex: progress.cards.findIndex(({ completion }) => completion === null),
     finishingCompletion: checks[progress.totalCount - 1] ?? null,
-    lastActivityAt: Math.max(
-      entry.started_at === null ? 0 : Date.parse(entry.started_at),
-      manualStarts.find(({ entryId }) => entryId === entry.id)?.startedAt ?? 0,
-      ...entry.completions.map(({ checked_at }) => Date.parse(checked_at)),
-    ),
+    activityTimes,
+    lastActivityAt: activityTimes[0] ?? 0,
   };
 }
 
