@@ -35,8 +35,8 @@ FINISH_PROBABILITY = 0.7
 @transaction.atomic
 def create_sample_data(*, time_zone: str) -> None:
     owner = _get_or_create_caregiver(email=OWNER_EMAIL, display_name="Sam")
-    bean = _create_learner(owner=owner, nickname="Bean", avatar="fox", time_zone=time_zone)
-    comet = _create_learner(owner=owner, nickname="Comet", avatar="rocket", time_zone=time_zone)
+    bean = create_learner_with_pin(owner=owner, nickname="Bean", avatar="fox", time_zone=time_zone)
+    comet = create_learner_with_pin(owner=owner, nickname="Comet", avatar="rocket", time_zone=time_zone)
     co_caregiver = _get_or_create_caregiver(email=CO_CAREGIVER_EMAIL, display_name="Ms. Rivera")
     create_membership(user=co_caregiver, learner=bean, role=Role.CO)
 
@@ -51,7 +51,7 @@ def _get_or_create_caregiver(*, email: str, display_name: str) -> Caregiver:
     return Caregiver.objects.get_or_create(email=email, defaults=defaults)[0]
 
 
-def _create_learner(*, owner: Caregiver, nickname: str, avatar: str, time_zone: str) -> Learner:
+def create_learner_with_pin(*, owner: Caregiver, nickname: str, avatar: str, time_zone: str) -> Learner:
     learner = create_learner(owner=owner, learner_id=uuid4(), nickname=nickname, avatar=avatar, time_zone=time_zone)
     # Must match frontend/utils/pin.ts.
     salt = secrets.token_hex(16)
@@ -60,15 +60,21 @@ def _create_learner(*, owner: Caregiver, nickname: str, avatar: str, time_zone: 
     return learner
 
 
-def _create_history(learner: Learner, samples: Sequence[SampleRoutine]) -> None:
+def create_repeating_routines(
+    learner: Learner, samples: Sequence[SampleRoutine], *, day_count: int
+) -> dict[SampleRoutine, Routine]:
+    """Create approved routines that have repeated since `day_count` days ago, with no card checked."""
     routines = {sample: _create_draft(learner, sample) for sample in samples}
-    with time_machine.travel(-timedelta(days=HISTORY_DAY_COUNT)):
+    with time_machine.travel(-timedelta(days=day_count)):
         for sample, routine in routines.items():
             approve_routine(routine_id=routine.id, approved_by=learner.owner, expected_version=routine.version)
             _schedule_today(routine, sample, repeat_days=sample.repeat_days)
     materialize_window([learner])
+    return routines
 
-    for sample, routine in routines.items():
+
+def _create_history(learner: Learner, samples: Sequence[SampleRoutine]) -> None:
+    for sample, routine in create_repeating_routines(learner, samples, day_count=HISTORY_DAY_COUNT).items():
         # A weekday routine is also added on a weekend, so that today always shows every sample.
         if learner.get_today().isoweekday() not in sample.repeat_days:
             _schedule_today(routine, sample)
