@@ -2,11 +2,14 @@ import { execSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
+import type { WorkerOptions } from './e2e/support/fixtures';
+
 const APP_PORT = 8091;
 const externalAppUrl = process.env.E2E_APP_URL;
 const appUrl = externalAppUrl ?? `http://localhost:${APP_PORT}`;
+const executablePath = process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
 
-export default defineConfig({
+export default defineConfig<object, WorkerOptions>({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
@@ -20,13 +23,25 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
-    },
+    launchOptions: { executablePath },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
+    {
+      name: 'benchmark',
+      testDir: 'e2e/benchmark',
+      timeout: 180_000,
+      use: {
+        serverVariables: {
+          DJANGO_SETTINGS_MODULE: 'config.settings',
+          SECRET_KEY: 'benchmark-only',
+          SECURE_SSL_REDIRECT: 'false',
+        },
+        // Production settings send no CORS headers, which a phone does not need.
+        launchOptions: { executablePath, args: ['--disable-web-security'] },
+      },
+    },
   ],
   webServer: externalAppUrl
     ? undefined

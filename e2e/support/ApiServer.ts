@@ -28,6 +28,7 @@ export class ApiServer {
   private constructor(
     private readonly port: number,
     private readonly directory: string,
+    variables: Record<string, string>,
   ) {
     const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres://localhost');
     databaseUrl.pathname = `pictostep_e2e_${port}`;
@@ -38,11 +39,12 @@ export class ApiServer {
       DATABASE_URL: databaseUrl.href,
       EMAIL_URL: `filemail:///${path.join(directory, 'emails')}`,
       MEDIA_ROOT: path.join(directory, 'media'),
+      ...variables,
     };
   }
 
-  static async createServer(): Promise<ApiServer> {
-    const server = new ApiServer(await findFreePort(), await mkdtemp(path.join(tmpdir(), 'pictostep-e2e-')));
+  static async createServer(variables: Record<string, string>): Promise<ApiServer> {
+    const server = new ApiServer(await findFreePort(), await mkdtemp(path.join(tmpdir(), 'pictostep-e2e-')), variables);
     await server.runManagementCommand('prepare_database', '--no-seed');
     await server.startProcess();
     return server;

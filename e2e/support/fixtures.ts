@@ -11,6 +11,11 @@ interface TestFixtures {
   secondPage: Page;
 }
 
+export interface WorkerOptions {
+  /** Environment variables that override the server's development settings. */
+  serverVariables: Record<string, string>;
+}
+
 /** Points a browser context at the server, and returns the list that collects its uncaught errors. */
 async function prepareContext(context: BrowserContext, server: ApiServer) {
   const uncaughtErrors: string[] = [];
@@ -21,12 +26,14 @@ async function prepareContext(context: BrowserContext, server: ApiServer) {
   return uncaughtErrors;
 }
 
-export const test = baseTest.extend<TestFixtures, { server: ApiServer }>({
+export const test = baseTest.extend<TestFixtures, WorkerOptions & { server: ApiServer }>({
   timezoneId: NOON_TIME_ZONE,
 
+  serverVariables: [{}, { scope: 'worker', option: true }],
+
   server: [
-    async ({}, use) => {
-      const server = await ApiServer.createServer();
+    async ({ serverVariables }, use) => {
+      const server = await ApiServer.createServer(serverVariables);
       await use(server);
       await server.destroyServer();
     },
