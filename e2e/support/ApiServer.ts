@@ -28,7 +28,7 @@ export class ApiServer {
   private constructor(
     private readonly port: number,
     private readonly directory: string,
-    variables: Record<string, string>,
+    private readonly variables: Record<string, string>,
   ) {
     const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres://localhost');
     databaseUrl.pathname = `pictostep_e2e_${port}`;
@@ -39,7 +39,6 @@ export class ApiServer {
       DATABASE_URL: databaseUrl.href,
       EMAIL_URL: `filemail:///${path.join(directory, 'emails')}`,
       MEDIA_ROOT: path.join(directory, 'media'),
-      ...variables,
     };
   }
 
@@ -63,7 +62,7 @@ export class ApiServer {
       ['-m', 'daphne', '-b', '127.0.0.1', '-p', String(this.port), 'config.asgi:application'],
       {
         cwd: BACKEND_DIRECTORY,
-        env: this.environment,
+        env: { ...this.environment, ...this.variables },
         stdio: ['ignore', logFile.fd, logFile.fd],
       },
     );
