@@ -19,7 +19,7 @@ class AccountSerializer(serializers.Serializer):
 class SessionSerializer(serializers.Serializer):
     token = serializers.CharField()
     account = AccountSerializer()
-    requires_security_review = serializers.BooleanField()
+    requires_security_review = serializers.BooleanField(source="account.requires_security_review")
 
 
 class SignInSerializer(serializers.Serializer):

@@ -1,4 +1,4 @@
-"""Lets the apps above accounts revoke what a user granted. Both are sent in a transaction, with `user`."""
+"""Lets dependent apps revoke what a user granted. Both signals are sent in a transaction, with `user`."""
 
 from django.dispatch import Signal
 

@@ -1,9 +1,9 @@
+from http import HTTPStatus
 from uuid import UUID
 
 from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -28,7 +28,7 @@ class UploadImageView(APIView):
         values = validate_input(UploadImageSerializer, request.data)
         learner = get_accessible_learner(request, values["learner_id"])
         image = upload_image(learner=learner, image_id=values["id"], file=values["file"])
-        return Response(UploadedImageSerializer(image).data, status=status.HTTP_201_CREATED)
+        return Response(UploadedImageSerializer(image).data, status=HTTPStatus.CREATED)
 
 
 @extend_schema(tags=["Images"])

@@ -57,6 +57,10 @@ class DeviceSessionSerializer(serializers.Serializer):
     learner = LearnerSettingsSerializer()
 
 
+class LearnerQuerySerializer(serializers.Serializer):
+    learner_id = serializers.UUIDField()
+
+
 class LearnerProfileSerializer(serializers.Serializer):
     nickname = TextField(max_length=NICKNAME_MAX_LENGTH)
     avatar = SymbolIdField()

@@ -1,5 +1,6 @@
+from http import HTTPStatus
+
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -32,7 +33,7 @@ class AcknowledgeNotificationsView(APIView):
     def post(self, request: Request) -> Response:
         values = validate_input(AcknowledgeNotificationsSerializer, request.data)
         acknowledge_notifications(user=get_caregiver(request), **values)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
 
 @extend_schema(tags=["Notifications"])
@@ -41,4 +42,4 @@ class PushTokenView(APIView):
     def post(self, request: Request) -> Response:
         values = validate_input(PushTokenSerializer, request.data)
         get_push_sender().register(PushToken(auth_token=get_auth_token(request), **values))
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)

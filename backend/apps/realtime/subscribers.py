@@ -1,4 +1,4 @@
-"""The database side of a socket: whose it is, and which rooms it may join."""
+"""The queries that authenticate a socket and authorize its rooms."""
 
 from dataclasses import dataclass
 from uuid import UUID

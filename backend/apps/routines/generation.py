@@ -25,8 +25,8 @@ from apps.routines.models import MAX_CARDS_PER_ROUTINE, Card, Routine
 from apps.routines.services import lock_routine, save_next_version, validate_not_archived
 from apps.step_generation.step_maker import Step, StepGenerationError, StepMaker, get_step_maker
 
-GENERATION_LIMIT = RateLimit(
-    name="step-generation",
+GENERATIONS_PER_USER = RateLimit(
+    name="generations_per_user",
     limit=60,
     window=timedelta(hours=1),
     message="You can make steps up to {limit} times an hour.",
@@ -76,7 +76,7 @@ def suggest_step(*, routine: Routine, requested_by: Caregiver, card_id: UUID, ca
 @contextmanager
 def _use_step_maker(requested_by: Caregiver) -> Iterator[StepMaker]:
     """Count one generation against the rate limit, and map StepGenerationError to the API's 502."""
-    GENERATION_LIMIT.record_attempt(requested_by.id)
+    GENERATIONS_PER_USER.record_attempt(requested_by.id)
     release_database_connection()
     try:
         yield get_step_maker()

@@ -1,9 +1,9 @@
 import uuid
 from typing import TypedDict
 
-from django.conf import settings
 from django.db import models
 
+from apps.accounts.models import Caregiver
 from apps.images.models import Image
 from apps.learners.models import Learner
 
@@ -36,7 +36,7 @@ class Routine(models.Model):
     status = models.CharField(choices=Status, default=Status.DRAFT)
     version = models.PositiveIntegerField(default=1)
     is_archived = models.BooleanField(default=False)
-    approved_by = models.ForeignKey(settings.AUTH_USER_MODEL, null=True, on_delete=models.SET_NULL, related_name="+")
+    approved_by = models.ForeignKey(Caregiver, null=True, on_delete=models.SET_NULL, related_name="+")
     approved_at = models.DateTimeField(null=True)
     updated_at = models.DateTimeField(auto_now=True)
 

@@ -16,10 +16,6 @@ from apps.routines.models import (
 from apps.symbols.serializers import SymbolIdField
 
 
-class LearnerQuerySerializer(serializers.Serializer):
-    learner_id = serializers.UUIDField()
-
-
 class RewardInputSerializer(serializers.Serializer):
     text = TextField(max_length=REWARD_TEXT_MAX_LENGTH, allow_blank=True)
     symbol_id = SymbolIdField(allow_null=True, default=None)

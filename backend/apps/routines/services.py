@@ -135,7 +135,7 @@ def _validate_image_ids(learner: Learner, image_ids: Iterable[UUID | None]) -> N
 
 
 def _replace_cards(routine: Routine, cards: Sequence[CardInput]) -> None:
-    """Known IDs keep their source and status. New IDs are manual cards, which need no review once approved."""
+    """Known IDs keep their source and status. New IDs are manual cards, pending only in a draft."""
     if Card.objects.filter(id__in=[card["id"] for card in cards]).exclude(routine=routine).exists():
         raise NotFoundError
 

@@ -9,12 +9,12 @@ from rest_framework.views import APIView
 from apps.accounts.authentication import get_caregiver
 from apps.core.views import validate_input
 from apps.learners.access import get_accessible_learner
+from apps.learners.serializers import LearnerQuerySerializer
 from apps.routines import generation, services
 from apps.routines.selectors import get_accessible_routine, list_routines
 from apps.routines.serializers import (
     ApproveRoutineSerializer,
     CreateRoutineSerializer,
-    LearnerQuerySerializer,
     RoutineSerializer,
     SaveRoutineSerializer,
     SuggestStepSerializer,

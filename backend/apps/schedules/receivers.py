@@ -1,10 +1,12 @@
-"""How the schedule follows a routine's edits."""
+"""Updates the schedule when a routine is edited, approved or archived."""
 
 from uuid import UUID
 
 from django.db.models import Q
+from django.dispatch import receiver
 
 from apps.routines.models import Routine
+from apps.routines.signals import routine_archived, routine_edited
 from apps.schedules.services.entries import cancel_entries, stop_rules
 from apps.schedules.services.history import update_history
 from apps.schedules.services.progress import save_progress
@@ -12,12 +14,14 @@ from apps.schedules.services.repeats import materialize_window
 from apps.schedules.services.snapshots import delete_unreferenced_content, get_or_create_snapshot
 
 
+@receiver(routine_edited)
 def handle_routine_edited(*, routine: Routine, previous_image_ids: set[UUID], **_kwargs: object) -> None:
     if not routine.is_waiting_for_review:
         _apply_approved_version(routine)
     delete_unreferenced_content(routine, released_image_ids=previous_image_ids)
 
 
+@receiver(routine_archived)
 def handle_routine_archived(*, routine: Routine, **_kwargs: object) -> None:
     learner = routine.learner
     materialize_window([learner])

@@ -62,7 +62,7 @@ def _start_session(*, email: str) -> Session:
         _reclaim_account(user=user)
     WRONG_PASSWORDS_PER_EMAIL.reset_count(email)
     token = issue_auth_token(user=user, password_reset_expires_at=timezone.now() + PASSWORD_RESET_WINDOW)
-    return Session(token=token, account=user, requires_security_review=user.requires_security_review)
+    return Session(token=token, account=user)
 
 
 def _reclaim_account(*, user: Caregiver) -> None:

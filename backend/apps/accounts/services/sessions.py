@@ -29,7 +29,6 @@ WRONG_PASSWORDS_PER_CLIENT = RateLimit(
 class Session:
     token: str
     account: Caregiver
-    requires_security_review: bool = False
 
 
 def issue_auth_token(*, user: Caregiver, password_reset_expires_at: datetime | None = None) -> str:

@@ -1,5 +1,6 @@
+from http import HTTPStatus
+
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -47,7 +48,7 @@ class ResendVerificationView(APIView):
     @extend_schema(operation_id="resendVerification", request=None, responses={204: None})
     def post(self, request: Request) -> Response:
         request_verification(user=get_caregiver(request))
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
 
 @extend_schema(tags=["Account"])
@@ -64,4 +65,4 @@ class DeleteAccountView(APIView):
     def post(self, request: Request) -> Response:
         validate_input(DeleteAccountSerializer, request.data)
         delete_account(user=get_caregiver(request))
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)

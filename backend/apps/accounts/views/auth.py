@@ -1,6 +1,7 @@
+from http import HTTPStatus
+
 from django.urls import reverse
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -24,7 +25,7 @@ class SignUpView(AnonymousAPIView):
     @extend_schema(operation_id="signUp", request=SignUpSerializer, responses={201: SessionSerializer})
     def post(self, request: Request) -> Response:
         session = sign_up(**validate_input(SignUpSerializer, request.data), client_address=get_client_address(request))
-        return Response(SessionSerializer(session).data, status=status.HTTP_201_CREATED)
+        return Response(SessionSerializer(session).data, status=HTTPStatus.CREATED)
 
 
 @extend_schema(tags=["Auth"])
@@ -40,7 +41,7 @@ class SignOutView(APIView):
     @extend_schema(operation_id="signOut", request=None, responses={204: None})
     def post(self, request: Request) -> Response:
         sign_out(auth_token=get_auth_token(request))
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
 
 @extend_schema(tags=["Auth"])
@@ -52,7 +53,7 @@ class MagicLinkView(AnonymousAPIView):
             page_url=request.build_absolute_uri(reverse("magic-link-page")),
             client_address=get_client_address(request),
         )
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
 
 @extend_schema(tags=["Auth"])

@@ -1,8 +1,8 @@
+from http import HTTPStatus
 from typing import cast
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -43,7 +43,7 @@ class LearnerDeviceView(APIView):
     @extend_schema(operation_id="unlinkDevice", responses={204: None})
     def delete(self, request: Request, pk: UUID) -> Response:
         unlink_device(user=get_caregiver(request), learner_id=pk)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
 
 @extend_schema(tags=["Devices"])
@@ -54,4 +54,4 @@ class DeviceStatusView(APIView):
     def put(self, request: Request) -> Response:
         values = validate_input(DeviceStatusSerializer, request.data)
         report_device_status(device_link=cast(DeviceLink, request.auth), **values)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)

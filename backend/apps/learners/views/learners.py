@@ -1,7 +1,7 @@
+from http import HTTPStatus
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -42,4 +42,4 @@ class LearnerView(APIView):
     @extend_schema(operation_id="deleteLearner", responses={204: None})
     def delete(self, request: Request, pk: UUID) -> Response:
         delete_learner(user=get_caregiver(request), learner_id=pk)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)

@@ -19,6 +19,7 @@ def get_accessible_entry(request: Request, entry_id: UUID) -> ScheduleEntry:
 
 
 def get_active_entry(request: Request, entry_id: UUID) -> ScheduleEntry:
+    """Like get_accessible_entry, but a cancelled entry is a 404 too."""
     return get_object_or_404(ScheduleEntry, _build_access_filter(request), id=entry_id, is_cancelled=False)
 
 

@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from apps.routines.serializers import LearnerQuerySerializer
+from apps.learners.serializers import LearnerQuerySerializer
 from apps.schedules.fields import RepeatDaysField, StartTimeField
 from apps.schedules.serializers.sync import SnapshotSerializer, SyncEntrySerializer
 

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from apps.routines.serializers import LearnerQuerySerializer
+from apps.learners.serializers import LearnerQuerySerializer
 from apps.schedules.fields import StartTimeField
 from apps.schedules.serializers.sync import SnapshotSerializer
 

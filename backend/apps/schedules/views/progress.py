@@ -6,8 +6,8 @@ from rest_framework.views import APIView
 from apps.accounts.authentication import get_caregiver
 from apps.core.views import validate_input
 from apps.learners.access import get_accessible_learner
+from apps.learners.serializers import LearnerQuerySerializer
 from apps.learners.views.learners import CreateLearnerView
-from apps.routines.serializers import LearnerQuerySerializer
 from apps.schedules.selectors.progress import list_learner_summaries, list_progress_days
 from apps.schedules.serializers.progress import LearnerSummarySerializer, ProgressSerializer
 

@@ -8,7 +8,7 @@ from rest_framework.views import APIView
 
 from apps.core.views import validate_input
 from apps.learners.access import get_accessible_learner
-from apps.routines.serializers import LearnerQuerySerializer
+from apps.learners.serializers import LearnerQuerySerializer
 from apps.schedules.selectors.entries import get_accessible_rule, list_active_rules
 from apps.schedules.serializers.entries import RepeatRuleSerializer
 from apps.schedules.services.entries import stop_repeat_rule
