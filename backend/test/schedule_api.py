@@ -41,7 +41,7 @@ class ScheduleApi:
         return parse_success(self.client.get(path, {"learner_id": self.learner.id, **query}))
 
     def post_json(self, path, **body):
-        return self.client.post(path, body, format="json")
+        return self.client.post(path, body)
 
     def get_routine(self, routine):
         return self.get_json(f"/routines/{routine.id}")
@@ -49,7 +49,7 @@ class ScheduleApi:
     def put_routine(self, routine, **changes):
         current = self.get_routine(routine)
         body = {**current, "expected_version": current["version"], **changes}
-        return self.client.put(f"/routines/{routine.id}", body, format="json")
+        return self.client.put(f"/routines/{routine.id}", body)
 
     def edit_routine(self, routine, **changes):
         return parse_success(self.put_routine(routine, **changes))
@@ -84,7 +84,7 @@ class ScheduleApi:
         return self.get_json(f"/schedule/{entry['id']}")
 
     def update_entry(self, entry, **changes):
-        return parse_success(self.client.patch(f"/schedule/{entry['id']}", changes, format="json"))
+        return parse_success(self.client.patch(f"/schedule/{entry['id']}", changes))
 
     def cancel_entry(self, entry):
         self.delete_resource(f"/schedule/{entry['id']}")

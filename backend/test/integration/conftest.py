@@ -1,8 +1,8 @@
 import pytest
 import time_machine
-from django.db import transaction
 from django.test import override_settings
 
+from test.database import roll_back_on_exit
 from test.integration.scenario import Scenario
 
 
@@ -15,7 +15,6 @@ def media_root(tmp_path_factory):
 
 @pytest.fixture(scope="module")
 def scenario(django_db_setup, django_db_blocker, media_root):
-    """Built once for a module, at noon so that the date cannot change. Each test runs in a savepoint."""
-    with time_machine.travel("2027-01-09T12:00:00+00:00"), django_db_blocker.unblock(), transaction.atomic():
+    """Built once for a module, at noon so that the date cannot change."""
+    with time_machine.travel("2027-01-09T12:00:00+00:00"), roll_back_on_exit(django_db_blocker):
         yield Scenario()
-        transaction.set_rollback(True)

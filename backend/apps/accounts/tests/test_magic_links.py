@@ -115,10 +115,13 @@ def test_redemption_for_unknown_address_creates_a_verified_account():
     assert (account["display_name"], account["is_email_verified"], account["has_password"]) == ("sam", True, False)
 
 
-def test_verified_account_keeps_its_password_and_sign_ins(owner, owner_client):
-    session = sign_in_by_magic_link(owner.email)
+def test_verified_account_needs_no_security_review(owner):
+    assert sign_in_by_magic_link(owner.email)["requires_security_review"] is False
 
-    assert session["requires_security_review"] is False
+
+def test_verified_account_keeps_its_credentials(owner, owner_client):
+    sign_in_by_magic_link(owner.email)
+
     assert owner_client.get("/account").status_code == 200
     assert post_sign_in(owner.email).status_code == 200
 

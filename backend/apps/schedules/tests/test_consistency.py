@@ -3,13 +3,20 @@
 from collections import Counter
 from datetime import timedelta
 from random import Random
+from types import SimpleNamespace
 from uuid import uuid4
 
 import pytest
+import time_machine
 
-from test.schedule_api import build_card, get_values
+from test.clients import create_caregiver_client
+from test.database import roll_back_on_exit
+from test.routine_factories import RoutineFactory
+from test.schedule_api import ScheduleApi, build_card, get_values
 
 OPERATION_COUNT = 60
+
+pytestmark = pytest.mark.django_db
 
 
 def run_random_operation(api, clock, random, routine):
@@ -45,12 +52,6 @@ def run_random_operation(api, clock, random, routine):
     clock.shift(1)
 
 
-@pytest.fixture(params=[1, 2, 3], ids="seed-{}".format)
-def run_operation(request, api, clock, routine):
-    random = Random(request.param)
-    return lambda: run_random_operation(api, clock, random, routine)
-
-
 def index_entries(sync):
     return {entry["id"]: entry for entry in sync["entries"]}
 
@@ -66,24 +67,39 @@ def count_progress(entry):
     return len(card_ids & checked_ids), len(card_ids)
 
 
-def test_incremental_syncs_always_add_up_to_a_full_sync(api, run_operation):
-    cached_entries, cursor = {}, ""
-    for _ in range(OPERATION_COUNT):
-        run_operation()
+@pytest.fixture(scope="module", params=[1, 2, 3], ids="seed-{}".format)
+def simulation(request, django_db_setup, django_db_blocker):
+    """Run the operations once for all tests, with an incremental and a full sync after each."""
+    with time_machine.travel("2027-01-11T08:00:00+00:00", tick=False) as clock, roll_back_on_exit(django_db_blocker):
+        random = Random(request.param)
+        routine = RoutineFactory()
+        learner = routine.learner
+        api = ScheduleApi(create_caregiver_client(learner.owner), learner)
+        sync_pairs, cursor = [], ""
+        for _ in range(OPERATION_COUNT):
+            run_random_operation(api, clock, random, routine)
+            incremental_sync = api.get_json("/sync", since=cursor)
+            sync_pairs.append((incremental_sync, api.get_json("/sync")))
+            cursor = incremental_sync["cursor"]
+        entries = list(learner.entries.filter(date__lte=learner.get_today(), snapshot__isnull=False))
+        yield SimpleNamespace(learner=learner, entries_through_today=entries, sync_pairs=sync_pairs)
 
-        sync = api.get_json("/sync", since=cursor)
-        cached_entries, cursor = apply_sync(cached_entries, sync), sync["cursor"]
 
-        assert cached_entries == index_entries(api.get_json("/sync"))
+def test_incremental_syncs_always_add_up_to_a_full_sync(simulation):
+    cached_entries = {}
+    for incremental_sync, full_sync in simulation.sync_pairs:
+        cached_entries = apply_sync(cached_entries, incremental_sync)
+
+        assert cached_entries == index_entries(full_sync)
 
 
-def test_denormalized_counts_match_a_recount(api, learner, run_operation):
-    for _ in range(OPERATION_COUNT):
-        run_operation()
-    api.get_json("/sync")
+def test_stored_progress_matches_a_recount(simulation):
+    entries = simulation.entries_through_today
 
-    entries = learner.entries.filter(date__lte=learner.get_today(), snapshot__isnull=False)
     assert [(entry.done_count, entry.total_count) for entry in entries] == [count_progress(entry) for entry in entries]
-    assert dict(learner.past_routines.values_list("snapshot_id", "use_count")) == Counter(
-        entry.snapshot_id for entry in entries
-    )
+
+
+def test_stored_history_matches_a_recount(simulation):
+    expected_counts = Counter(entry.snapshot_id for entry in simulation.entries_through_today)
+
+    assert dict(simulation.learner.past_routines.values_list("snapshot_id", "use_count")) == expected_counts

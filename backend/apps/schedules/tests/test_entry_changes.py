@@ -63,7 +63,7 @@ def test_action_is_refused_on_another_date(api, entry, clock, action):
 def test_past_entry_cannot_be_moved_or_removed(owner_client, entry, clock, method):
     clock.shift(timedelta(days=1))
 
-    response = getattr(owner_client, method)(f"/schedule/{entry['id']}", {"start_time": "09:00"}, format="json")
+    response = getattr(owner_client, method)(f"/schedule/{entry['id']}", {"start_time": "09:00"})
 
     assert get_error(response) == (409, "invalid_state")
 

@@ -1,6 +1,8 @@
 from datetime import timedelta
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from test.routine_factories import RoutineFactory
 
@@ -14,32 +16,32 @@ def daily_routines(request, api, learner, clock):
         api.check_cards(entry, range(3))
 
 
-@pytest.mark.usefixtures("daily_routines")
-class TestReads:
-    """Each count includes the authentication query."""
+def count_queries(api, path, **query):
+    """The count includes the authentication query."""
+    with CaptureQueriesContext(connection) as queries:
+        api.get_json(path, **query)
+    return len(queries)
 
-    @pytest.mark.parametrize(
-        ("path", "expected_count"),
-        [
-            ("/sync", 4),
-            ("/progress", 3),
-            ("/schedule", 4),
-            ("/schedule/history", 3),
-            ("/routines", 4),
-            ("/repeat-rules", 3),
-        ],
-    )
-    def test_query_count_is_constant(self, api, django_assert_num_queries, path, expected_count):
-        with django_assert_num_queries(expected_count):
-            api.get_json(path, date="2027-02-10")
 
-    @pytest.mark.parametrize(("api_name", "expected_count"), [("api", 2), ("device_api", 1)])
-    def test_unchanged_sync_reads_no_entries(self, request, django_assert_num_queries, api_name, expected_count):
-        caller_api = request.getfixturevalue(api_name)
-        cursor = caller_api.get_json("/sync")["cursor"]
+def test_read_query_counts_are_constant(api, daily_routines):
+    expected_counts = {
+        "/sync": 4,
+        "/progress": 3,
+        "/schedule": 4,
+        "/schedule/history": 3,
+        "/routines": 4,
+        "/repeat-rules": 3,
+    }
 
-        with django_assert_num_queries(expected_count):
-            caller_api.get_json("/sync", since=cursor)
+    assert {path: count_queries(api, path, date="2027-02-10") for path in expected_counts} == expected_counts
+
+
+@pytest.mark.parametrize(("api_name", "expected_count"), [("api", 2), ("device_api", 1)])
+def test_unchanged_sync_reads_no_entries(request, entry, api_name, expected_count):
+    caller_api = request.getfixturevalue(api_name)
+    cursor = caller_api.get_json("/sync")["cursor"]
+
+    assert count_queries(caller_api, "/sync", since=cursor) == expected_count
 
 
 @pytest.mark.parametrize("learner_count", [1, 30])

@@ -8,7 +8,7 @@ from test.schedule_api import build_completion, get_values
 
 
 @pytest.mark.parametrize(
-    ("date", "expected_title", "expects_banner"),
+    ("date", "expected_title", "expected_can_update"),
     [
         ("2027-01-11", "Good morning", False),
         ("2027-01-12", "Good morning", True),
@@ -16,14 +16,14 @@ from test.schedule_api import build_completion, get_values
         ("2027-03-01", "Edited", False),
     ],
 )
-def test_edit_on_tuesday_changes_only_future_entries(api, routine, clock, date, expected_title, expects_banner):
+def test_edit_on_tuesday_changes_only_future_entries(api, routine, clock, date, expected_title, expected_can_update):
     api.schedule_routine(routine, repeat_days=[1, 2, 3])
     clock.shift(timedelta(days=1))
 
     api.edit_routine(routine, title="Edited")
 
     (entry,) = api.list_entries(date)
-    assert (entry["title"], entry["can_update_snapshot"]) == (expected_title, expects_banner)
+    assert (entry["title"], entry["can_update_snapshot"]) == (expected_title, expected_can_update)
 
 
 def test_refresh_turns_2_of_5_into_2_of_6_with_the_same_cards_checked(api, routine):
@@ -38,7 +38,7 @@ def test_refresh_turns_2_of_5_into_2_of_6_with_the_same_cards_checked(api, routi
     assert get_values(refreshed["snapshot"]["cards"][:2], "id") == get_values(checks, "card_id")
 
 
-def test_refresh_removes_the_banner(api, routine):
+def test_refresh_is_offered_only_once(api, routine):
     entry = api.schedule_routine(routine)
     api.add_card(routine)
 
@@ -101,7 +101,7 @@ def test_refresh_is_unavailable_after_the_reward(api, routine):
     assert get_error(api.post_json(f"/schedule/{entry['id']}/refresh")) == (409, "invalid_state")
 
 
-def test_reverted_edit_removes_the_banner(api, routine):
+def test_reverted_edit_offers_no_refresh(api, routine):
     entry = api.schedule_routine(routine)
     api.edit_routine(routine, title="Edited")
 
@@ -110,7 +110,7 @@ def test_reverted_edit_removes_the_banner(api, routine):
     assert api.get_entry(entry)["can_update_snapshot"] is False
 
 
-def test_banner_ends_with_the_day(api, routine, clock):
+def test_past_entry_offers_no_refresh(api, routine, clock):
     entry = api.schedule_routine(routine)
     api.add_card(routine)
 

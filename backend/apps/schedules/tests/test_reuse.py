@@ -29,12 +29,19 @@ def test_reuse_copies_the_past_snapshot_instead_of_the_current_routine(api, rout
     assert (entry["snapshot"], entry["can_update_snapshot"]) == (past_entry["snapshot"], False)
 
 
-def test_later_edit_leaves_the_reused_copy_and_refreshes_its_repeats(api, routine, past_entry):
+def test_later_edit_leaves_the_reused_copy_unchanged(api, routine, past_entry):
+    entry = api.reuse_entry(past_entry, date="2027-01-14", repeat_days=[4, 5])
+
+    api.edit_routine(routine, title="Edited")
+
+    assert api.get_entry(entry)["title"] == "Good morning"
+
+
+def test_later_edit_refreshes_the_repeats_of_a_reused_copy(api, routine, past_entry):
     api.reuse_entry(past_entry, date="2027-01-14", repeat_days=[4, 5])
 
     api.edit_routine(routine, title="Edited")
 
-    assert api.list_entries("2027-01-14")[0]["title"] == "Good morning"
     assert api.list_entries("2027-01-15")[0]["title"] == "Edited"
 
 

@@ -21,11 +21,16 @@ def test_scheduled_draft_is_absent_from_full_and_incremental_sync(api, draft):
     assert api.get_json("/sync", since=cursor)["entries"] == []
 
 
-def test_scheduled_draft_is_absent_from_progress_and_history(api, draft):
+def test_scheduled_draft_is_absent_from_progress(api, draft):
     api.schedule_routine(draft)
 
     assert api.get_json("/progress")["days"][-1]["routines"] == []
     assert api.get_json("/learners")[0]["routine_count"] == 0
+
+
+def test_scheduled_draft_is_absent_from_history(api, draft):
+    api.schedule_routine(draft)
+
     assert api.get_json("/schedule/history")["results"] == []
 
 
@@ -38,12 +43,19 @@ def test_approval_sends_the_waiting_entries_to_the_linked_phone(api, device_api,
     assert get_values(device_api.get_json("/sync", since=cursor)["entries"], "date") == ["2027-01-11", "2027-01-12"]
 
 
-def test_approval_adds_todays_entry_to_progress_and_history(api, draft):
+def test_approval_adds_todays_entry_to_progress(api, draft):
     entry = api.schedule_routine(draft)
 
     api.approve_routine(draft)
 
     assert api.get_progress(entry) == (0, 5)
+
+
+def test_approval_adds_todays_entry_to_history(api, draft):
+    entry = api.schedule_routine(draft)
+
+    api.approve_routine(draft)
+
     assert get_values(api.get_json("/schedule/history")["results"], "entry_id") == [entry["id"]]
 
 
@@ -55,7 +67,7 @@ def test_approval_fills_repeats_that_are_materialized_later(api, draft):
     assert len(api.list_entries("2027-03-01")[0]["snapshot"]["cards"]) == 5
 
 
-def test_approval_removes_past_dates_that_the_learner_never_saw(api, draft, clock):
+def test_approval_cancels_past_entries_without_a_snapshot(api, draft, clock):
     api.schedule_routine(draft)
     clock.shift(timedelta(days=1))
 

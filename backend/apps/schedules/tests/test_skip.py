@@ -19,7 +19,7 @@ def test_skipping_one_of_five_and_finishing_four_earns_the_reward(api, entry):
     assert api.get_entry(entry)["reward_earned_at"] == "2027-01-11T08:00:00Z"
 
 
-def test_skip_removes_the_card_from_today_and_tomorrow_still_has_five(api, device_api, entry):
+def test_skip_removes_the_card_from_today_only(api, device_api, entry):
     api.skip_card(entry, 2)
 
     today, tomorrow = get_values(device_api.get_json("/sync")["entries"], "snapshot")
@@ -33,14 +33,14 @@ def test_skipping_the_last_unchecked_card_earns_the_reward(api, entry):
     assert api.skip_card(entry, 4)["reward_earned_at"] == "2027-01-11T08:00:00Z"
 
 
-def test_skip_alone_does_not_raise_the_banner(api, routine, entry):
+def test_skip_alone_offers_no_refresh(api, routine, entry):
     api.skip_card(entry, 0)
     api.edit_routine(routine)
 
     assert api.get_entry(entry)["can_update_snapshot"] is False
 
 
-def test_edit_of_only_the_skipped_card_does_not_raise_the_banner(api, routine, entry):
+def test_edit_of_only_the_skipped_card_offers_no_refresh(api, routine, entry):
     api.skip_card(entry, 0)
 
     api.edit_routine(routine, cards=entry["snapshot"]["cards"][1:])

@@ -12,7 +12,7 @@ EVERY_DAY = [1, 2, 3, 4, 5, 6, 7]
 
 
 def set_time_zone(api, time_zone):
-    parse_success(api.client.patch(f"/learners/{api.learner.id}", {"time_zone": time_zone}, format="json"))
+    parse_success(api.client.patch(f"/learners/{api.learner.id}", {"time_zone": time_zone}))
     api.learner.refresh_from_db()
 
 
