@@ -39,6 +39,7 @@ const NON_NAME_WORD = buildAlternation(`
   up down along across over into onto before after until when is are am pm o['’]?clock
   sec(?:ond)?s? min(?:ute)?s? h(?:ou)?rs? times? steps? blocks? miles? met(?:er|re)s? yards? feet laps?
   cross(?:es|ing)? walk(?:s|ing)? watch practi[cs]e learn busy quiet side bike bus slow toy sesame
+  morning afternoon evening quick short dog nature
 `);
 const NAME_WORD = String.raw`(?!${NON_NAME_WORD}\s)(?:[a-zà-ÿ'’-]+|\d+(?:st|nd|rd|th)|(?:[nsew]|st)\.)`;
 const STREET_NAME = String.raw`(?:${NAME_WORD} +){1,3}`;

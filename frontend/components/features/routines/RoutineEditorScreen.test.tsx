@@ -33,7 +33,7 @@ describe('editing cards', () => {
   it('moves a card through its screen reader action', async () => {
     await renderRoutineEditor();
 
-    fireEvent(screen.getByLabelText(/^Card 3,/), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+    fireEvent(screen.getByLabelText(/^Card 3,/), 'accessibilityAction', { nativeEvent: { actionName: 'Move up' } });
 
     expect(getCardLabels()).toEqual(['Turn on the water', 'Dry your face', 'Wash your face']);
   });
@@ -112,7 +112,7 @@ describe('unsaved edits', () => {
 
   it.each([
     [false, EDITOR_PATH, 1],
-    [true, '/learners', 0],
+    [true, '/learner/learner-1/today', 0],
   ])('follow the answer %s to the discard question', async (isConfirmed, expectedPath, expectedDraftCount) => {
     const { store, adapters, getPathname } = await renderRoutineEditor();
     adapters.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);

@@ -77,13 +77,15 @@ export function RoutinesScreen(): ReactNode {
               Routines
             </Text>
             {routinesQuery.currentData && <OfflineNotice />}
-            <RowGroup>
-              <Row
-                label="Reuse past routine"
-                icon="repeat"
-                onPress={() => router.navigate(`/learner/${learner.id}/reuse`)}
-              />
-            </RowGroup>
+            {routinesQuery.currentData?.length !== 0 && (
+              <RowGroup>
+                <Row
+                  label="Reuse past routine"
+                  icon="repeat"
+                  onPress={() => router.navigate(`/learner/${learner.id}/reuse`)}
+                />
+              </RowGroup>
+            )}
           </>
         }
         ListEmptyComponent={routinesQuery.currentData ? emptyState : <QueryPlaceholder query={routinesQuery} />}

@@ -12,7 +12,8 @@ import { CardRow } from './CardRow';
 import { moveCard } from './routineContent';
 import type { RoutineEditor } from './useRoutineEditor';
 
-const DRAG_ACTIVATION_DISTANCE = 4;
+/** An active pan cancels every press in the list, so this must exceed a finger's movement during a tap. */
+const DRAG_ACTIVATION_DISTANCE = 10;
 
 interface CardListProps {
   editor: RoutineEditor;

@@ -16,6 +16,10 @@ import { hasMultipleActions, MAX_LENGTHS } from '../routineRules';
 import type { RemoteChanges } from './remoteChanges';
 import { TimelineItem } from './TimelineItem';
 
+// VoiceOver speaks an action's `name`, and TalkBack its `label`.
+const MOVE_UP_ACTION = { name: 'Move up', label: 'Move up' };
+const MOVE_DOWN_ACTION = { name: 'Move down', label: 'Move down' };
+
 interface CardRowProps {
   card: Card;
   index: number;
@@ -42,10 +46,7 @@ export const CardRow = memo(function CardRow(props: CardRowProps): ReactNode {
   const badges = getBadges(props);
   const isBlank = card.text.trim() === '';
   const text = isBlank ? 'No words yet' : card.text;
-  const moveActions = [
-    ...(index > 0 ? [{ name: 'moveUp', label: 'Move up' }] : []),
-    ...(isLast ? [] : [{ name: 'moveDown', label: 'Move down' }]),
-  ];
+  const moveActions = [...(index > 0 ? [MOVE_UP_ACTION] : []), ...(isLast ? [] : [MOVE_DOWN_ACTION])];
 
   return (
     <TimelineItem position={index + 1} isLast={isLast}>
@@ -54,7 +55,7 @@ export const CardRow = memo(function CardRow(props: CardRowProps): ReactNode {
           aria-label={[`Card ${index + 1}`, text, ...badges.map(({ label }) => label)].join(', ')}
           accessibilityActions={moveActions}
           onAccessibilityAction={({ nativeEvent }) =>
-            onMove(index, index + (nativeEvent.actionName === 'moveUp' ? -1 : 1))
+            onMove(index, index + (nativeEvent.actionName === MOVE_UP_ACTION.name ? -1 : 1))
           }
           onPress={() => onOpen(card.id)}
           style={styles.content}

@@ -30,7 +30,6 @@ export function EditorHeading({ editor, onEditTitle, children }: EditorHeadingPr
   return (
     <View style={styles.heading}>
       <View>
-        {' '}
         <Touchable aria-label={`Title, ${title}`} onPress={() => onEditTitle()} style={styles.titleButton}>
           <Text variant="heading" style={styles.wrapping}>
             {title}
