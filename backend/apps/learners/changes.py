@@ -1,5 +1,6 @@
 """Every write for a learner runs in a transaction that calls lock_learner, then publish_learner_change."""
 
+from collections.abc import Iterable
 from enum import StrEnum
 from uuid import UUID
 
@@ -22,6 +23,11 @@ def lock_learner(learner_id: UUID) -> Learner:
         return Learner.objects.select_for_update(no_key=True).get(id=learner_id)
     except Learner.DoesNotExist:
         raise AccessRevokedError from None
+
+
+def lock_learners(learner_ids: Iterable[UUID]) -> list[Learner]:
+    """Lock and return the learners that still exist. Locking in ID order keeps two callers from deadlocking."""
+    return list(Learner.objects.select_for_update(no_key=True).filter(id__in=learner_ids).order_by("id"))
 
 
 def publish_learner_change(*, learner: Learner, event_type: EventType = EventType.LEARNER_CHANGED) -> int:

@@ -4,6 +4,7 @@ from django.dispatch import receiver
 
 from apps.accounts.models import Caregiver
 from apps.accounts.signals import account_deleting, account_reclaimed
+from apps.learners.changes import lock_learners
 from apps.learners.models import Role
 from apps.learners.services.access_codes import revoke_open_codes
 from apps.learners.services.learners import delete_learner
@@ -18,8 +19,9 @@ def revoke_all_open_codes(user: Caregiver, **kwargs: Any) -> None:
 
 @receiver(account_deleting)
 def end_all_memberships(user: Caregiver, **kwargs: Any) -> None:
-    # A fixed lock order prevents a deadlock between members who delete their accounts concurrently.
-    for membership in user.memberships.order_by("learner_id"):
+    lock_learners(user.memberships.values_list("learner_id", flat=True))
+    # Read after the locks are granted: a concurrent request may have ended some memberships.
+    for membership in user.memberships.all():
         if membership.role == Role.OWNER:
             delete_learner(user=user, learner_id=membership.learner_id)
         else:

@@ -1,10 +1,13 @@
+from functools import partial
+
 import pytest
 from django.apps import apps
 
 from apps.accounts.models import Caregiver
 from apps.core.models import RateLimitCounter
-from test.clients import create_device_client, get_error
-from test.factories import DeviceLinkFactory
+from test.clients import create_caregiver_client, create_device_client, get_error
+from test.concurrency import run_concurrently
+from test.factories import DeviceLinkFactory, LearnerFactory, MembershipFactory
 from test.integration.scenario import Scenario
 
 pytestmark = pytest.mark.django_db
@@ -61,3 +64,13 @@ def test_phone_linked_for_another_owners_learner_is_unlinked(learner, co_caregiv
     post_deletion(co_caregiver_client)
 
     assert get_error(device_client.get("/sync")) == (403, "access_revoked")
+
+
+@pytest.mark.django_db(transaction=True)
+def test_members_of_each_others_learners_can_delete_their_accounts_concurrently(owner, co_caregiver):
+    MembershipFactory(user=owner, learner=LearnerFactory(owner=co_caregiver))
+    clients = [create_caregiver_client(user) for user in (owner, co_caregiver)]
+
+    responses = run_concurrently(*(partial(post_deletion, client) for client in clients))
+
+    assert [response.status_code for response in responses] == [204, 204]

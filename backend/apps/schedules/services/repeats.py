@@ -8,7 +8,7 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import F, Q, QuerySet
 
-from apps.learners.changes import lock_learner
+from apps.learners.changes import lock_learner, lock_learners
 from apps.learners.models import Learner
 from apps.schedules.models import RepeatRule, ScheduleEntry
 from apps.schedules.services.history import update_history
@@ -47,12 +47,7 @@ def materialize_dates(*, learner_id: UUID, date_range: DateRange) -> None:
 
 @transaction.atomic
 def _roll_over_date(learners: Sequence[Learner]) -> None:
-    # Ordering by ID keeps two callers from deadlocking.
-    locked_learners = (
-        Learner.objects.select_for_update(no_key=True)
-        .filter(id__in=[learner.id for learner in learners])
-        .order_by("id")
-    )
+    locked_learners = lock_learners([learner.id for learner in learners])
     elapsed_ranges = {}
     for learner in locked_learners:
         today = learner.get_today()
