@@ -1,1 +1,1 @@
-export { LinkedHomeScreen as default } from '@/components/features/device-link/LinkedHomeScreen';
+export { LinkedHomeScreen as default } from '@/components/features/learner-phone/LinkedHomeScreen';

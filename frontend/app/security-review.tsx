@@ -1,1 +1,1 @@
-export { SecurityReviewScreen as default } from '@/components/features/auth/SecurityReviewScreen';
+export { SecurityReviewScreen as default } from '@/components/features/account/SecurityReviewScreen';

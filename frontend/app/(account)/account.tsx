@@ -1,1 +1,1 @@
-export { AccountScreen as default } from '@/components/features/settings/account/AccountScreen';
+export { AccountScreen as default } from '@/components/features/account/AccountScreen';

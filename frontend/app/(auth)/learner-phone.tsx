@@ -1,1 +1,1 @@
-export { ClaimLinkScreen as default } from '@/components/features/device-link/ClaimLinkScreen';
+export { ClaimLinkScreen as default } from '@/components/features/learner-phone/ClaimLinkScreen';

@@ -6,7 +6,7 @@ import { useColorScheme } from 'react-native';
 
 import { AlertDelivery } from '@/components/features/alerts/AlertDelivery';
 import { AlertTapHandler } from '@/components/features/alerts/AlertTapHandler';
-import { LinkedPhoneLock } from '@/components/features/device-link/LinkedPhoneLock';
+import { LinkedPhoneLock } from '@/components/features/learner-phone/LinkedPhoneLock';
 import { useColors } from '@/hooks/useColors';
 import { useAppSelector } from '@/store/hooks';
 import { selectAppMode } from '@/store/selectors';

@@ -5,7 +5,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { startAccountSession } from '@/store/thunks/session';
 
 import { AuthScreen } from './AuthScreen';
-import { EmailCodeSignIn } from './EmailCodeSignIn';
+import { EmailCodeSignIn } from './forms/EmailCodeSignIn';
 
 export function EmailSignInScreen(): ReactNode {
   const dispatch = useAppDispatch();

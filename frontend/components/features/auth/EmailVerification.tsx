@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useGetAccountQuery, useResendVerificationMutation, useVerifyEmailMutation } from '@/services/api/generated';
 
-import { EmailCodeForm } from './EmailCodeForm';
+import { EmailCodeForm } from './forms/EmailCodeForm';
 
 /** Offers to confirm an unverified email address. Renders nothing for a verified one. */
 export function EmailVerification(): ReactNode {

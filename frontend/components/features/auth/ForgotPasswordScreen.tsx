@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import type { Session } from '@/services/api/generated';
 
 import { AuthScreen } from './AuthScreen';
-import { EmailCodeSignIn } from './EmailCodeSignIn';
+import { EmailCodeSignIn } from './forms/EmailCodeSignIn';
 import { PasswordResetStep } from './PasswordResetStep';
 
 export function ForgotPasswordScreen(): ReactNode {

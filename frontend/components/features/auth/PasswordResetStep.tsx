@@ -8,7 +8,7 @@ import { temporaryTokenReceived } from '@/store/slices/credentialsSlice';
 import { startAccountSession } from '@/store/thunks/session';
 
 import { AuthScreen } from './AuthScreen';
-import { NewPasswordForm } from './NewPasswordForm';
+import { NewPasswordForm } from './forms/NewPasswordForm';
 
 /** Sets a password with a magic link's `session`. Starting that session unmounts this route, so it comes last. */
 export function PasswordResetStep({ session }: { session: Session }): ReactNode {

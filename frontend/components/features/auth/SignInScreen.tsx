@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { startAccountSession } from '@/store/thunks/session';
 
 import { AuthScreen } from './AuthScreen';
-import { PasswordSignInForm } from './PasswordSignInForm';
+import { PasswordSignInForm } from './forms/PasswordSignInForm';
 
 function renderAlternatives(email: string): ReactNode {
   return (

@@ -3,19 +3,19 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 
+import { PrivacyPolicySheet } from '@/components/features/about/PrivacySheets';
 import { SubmitButton } from '@/components/features/requests/SubmitButton';
-import { PrivacyPolicySheet } from '@/components/features/settings/about/PrivacySheets';
 import { Button } from '@/components/ui/Button';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSignUpMutation } from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
 import { startAccountSession } from '@/store/thunks/session';
 
-import { displayNameSchema, emailSchema, newPasswordSchema, PASSWORD_RULE } from './accountSchemas';
 import { AuthScreen } from './AuthScreen';
-import { DisplayNameField } from './DisplayNameField';
-import { EmailField } from './EmailField';
-import { PasswordField } from './PasswordField';
+import { displayNameSchema, emailSchema, newPasswordSchema, PASSWORD_RULE } from './forms/accountSchemas';
+import { DisplayNameField } from './forms/DisplayNameField';
+import { EmailField } from './forms/EmailField';
+import { PasswordField } from './forms/PasswordField';
 
 const signUpSchema = z.object({ display_name: displayNameSchema, email: emailSchema, password: newPasswordSchema });
 

@@ -3,9 +3,9 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AlertsOffer } from '@/components/features/alerts/AlertsOffer';
 import { useLearner } from '@/components/features/learners/useLearner';
+import { VoiceNotice } from '@/components/features/learners/VoiceNotice';
 import { ErrorNotice } from '@/components/features/requests/ErrorNotice';
 import { OfflineNotice } from '@/components/features/requests/OfflineNotice';
-import { VoiceNotice } from '@/components/features/settings/VoiceNotice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';

@@ -1,11 +1,10 @@
 import { useLearner } from '@/components/features/learners/useLearner';
 import { useAction, type Action } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useUnsentChecksWarning } from '@/hooks/useUnsentChecksWarning';
 import { useUnlinkDeviceMutation } from '@/services/api/generated';
 import { useAppSelector } from '@/store/hooks';
 import { selectAppMode } from '@/store/selectors';
-
-import { useUnsentChecksWarning } from './useUnsentChecksWarning';
 
 /** Unlinks the open learner's phone after a confirmation. */
 export function useUnlinkPhone(): Action<[]> {

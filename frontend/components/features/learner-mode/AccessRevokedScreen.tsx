@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useUnsentChecksWarning } from '@/components/features/device-link/useUnsentChecksWarning';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAction } from '@/hooks/useAction';
+import { useUnsentChecksWarning } from '@/hooks/useUnsentChecksWarning';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { clearSession, signOut } from '@/store/thunks/session';
 

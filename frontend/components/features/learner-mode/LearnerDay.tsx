@@ -7,15 +7,15 @@ import { selectLocalEntries } from '@/store/selectors';
 import type { CachedSchedule } from '@/store/slices/schedulesSlice';
 import { formatDate } from '@/utils/dates';
 
-import { AllDoneView } from './AllDoneView';
-import { CardView } from './CardView';
-import { IdleView } from './IdleView';
 import { LearnerFrame } from './LearnerFrame';
 import { getLearnerView, type LearnerView } from './learnerView';
-import { RewardView } from './RewardView';
 import { formatStepPosition } from './routineState';
 import { useLearnerActions } from './useLearnerActions';
-import { WaitingView } from './WaitingView';
+import { AllDoneView } from './views/AllDoneView';
+import { CardView } from './views/CardView';
+import { IdleView } from './views/IdleView';
+import { RewardView } from './views/RewardView';
+import { WaitingView } from './views/WaitingView';
 
 function getHeaderTexts(view: LearnerView, nickname: string, today: string): { title: string; subtitle: string } {
   if (view.kind !== 'card' && view.kind !== 'reward')

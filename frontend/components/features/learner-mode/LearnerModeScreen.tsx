@@ -4,16 +4,16 @@ import { BackHandler } from 'react-native';
 import { ForgottenPinFlow } from '@/components/features/pin/ForgottenPinFlow';
 import { UnlockPad } from '@/components/features/pin/UnlockPad';
 import { useLockoutCountdown } from '@/components/features/pin/useLockoutCountdown';
-import { useHasVoice } from '@/components/features/settings/useHasVoice';
+import { useHasVoice } from '@/hooks/useHasVoice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCachedSchedule, selectIsOffline } from '@/store/selectors';
 import { endTemporarySession } from '@/store/thunks/session';
 
 import { AccessRevokedScreen } from './AccessRevokedScreen';
-import { IdleView } from './IdleView';
 import { LearnerDay } from './LearnerDay';
 import { LearnerFrame } from './LearnerFrame';
 import { useVoiceStatusReport } from './useVoiceStatusReport';
+import { IdleView } from './views/IdleView';
 
 function LockedLearnerScreen({ learnerId }: { learnerId: string }): ReactNode {
   const dispatch = useAppDispatch();

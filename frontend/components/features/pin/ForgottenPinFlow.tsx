@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { CredentialsSignIn } from '@/components/features/auth/CredentialsSignIn';
+import { CredentialsSignIn } from '@/components/features/auth/forms/CredentialsSignIn';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { Button } from '@/components/ui/Button';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getWeekDates, WEEKDAYS } from '@/components/features/schedule/weekdays';
+import { getWeekDates, WEEKDAYS } from '@/components/features/schedule/calendar/weekdays';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import type { ProgressDay } from '@/services/api/generated';

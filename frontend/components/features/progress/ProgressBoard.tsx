@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { DAYS_PER_WEEK } from '@/components/features/schedule/weekdays';
+import { DAYS_PER_WEEK } from '@/components/features/schedule/calendar/weekdays';
 import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/layout';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CardChecklist } from '@/components/features/schedule/CardChecklist';
-import { isApprovedEntry } from '@/components/features/schedule/dayEntries';
-import { EntryHeading } from '@/components/features/schedule/EntryHeading';
-import { RewardBadge } from '@/components/features/schedule/RewardBadge';
-import { useDayEntries } from '@/components/features/schedule/useDayEntries';
+import { CardChecklist } from '@/components/features/schedule/entries/CardChecklist';
+import { isApprovedEntry } from '@/components/features/schedule/entries/dayEntries';
+import { EntryHeading } from '@/components/features/schedule/entries/EntryHeading';
+import { RewardBadge } from '@/components/features/schedule/entries/RewardBadge';
+import { useDayEntries } from '@/components/features/schedule/entries/useDayEntries';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';

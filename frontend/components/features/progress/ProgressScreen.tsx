@@ -6,7 +6,7 @@ import { LearnerHeader } from '@/components/features/learners/LearnerHeader';
 import { useLearner } from '@/components/features/learners/useLearner';
 import { OfflineNotice } from '@/components/features/requests/OfflineNotice';
 import { QueryPlaceholder } from '@/components/features/requests/QueryPlaceholder';
-import { TimeZoneNote } from '@/components/features/schedule/TimeZoneNote';
+import { TimeZoneNote } from '@/components/features/schedule/calendar/TimeZoneNote';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';

@@ -4,7 +4,7 @@ import {
   mergeDayEntries,
   type ApprovedEntry,
   type LocalSchedule,
-} from '@/components/features/schedule/dayEntries';
+} from '@/components/features/schedule/entries/dayEntries';
 import type { ProgressDay, ProgressRoutine, ScheduleEntry } from '@/services/api/generated';
 import { shiftDate } from '@/utils/dates';
 import { getEntryProgress } from '@/utils/progress';

@@ -13,10 +13,10 @@ import { Text } from '@/components/ui/Text';
 import type { Action } from '@/hooks/useAction';
 import type { PastRoutine, ScheduleEntry } from '@/services/api/generated';
 
-import { PastRoutineCard } from './PastRoutineCard';
-import { ScheduleSheet } from './ScheduleSheet';
-import { showScheduleDate, useSelectedDate } from './selectedDate';
-import { usePastRoutines } from './usePastRoutines';
+import { showScheduleDate, useSelectedDate } from './calendar/selectedDate';
+import { ScheduleSheet } from './form/ScheduleSheet';
+import { PastRoutineCard } from './reuse/PastRoutineCard';
+import { usePastRoutines } from './reuse/usePastRoutines';
 
 export function ReuseScreen(): ReactNode {
   const { learner } = useLearner();

@@ -5,24 +5,24 @@ import { AlertsOffer } from '@/components/features/alerts/AlertsOffer';
 import { LinkedPhoneStatus } from '@/components/features/device-link/LinkedPhoneStatus';
 import { LearnerHeader } from '@/components/features/learners/LearnerHeader';
 import { useLearner } from '@/components/features/learners/useLearner';
+import { VoiceNotice } from '@/components/features/learners/VoiceNotice';
 import { StartLearnerModeButton } from '@/components/features/pin/StartLearnerModeButton';
 import { OfflineNotice } from '@/components/features/requests/OfflineNotice';
 import { QueryPlaceholder } from '@/components/features/requests/QueryPlaceholder';
-import { VoiceNotice } from '@/components/features/settings/VoiceNotice';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 
-import { DateHeading } from './DateHeading';
-import { isApprovedEntry, type DayEntry } from './dayEntries';
+import { DateHeading } from './calendar/DateHeading';
+import { useSelectedDate } from './calendar/selectedDate';
+import { TimeZoneNote } from './calendar/TimeZoneNote';
 import { EmptyDay } from './EmptyDay';
-import { EntryCard } from './EntryCard';
-import { EntrySheet } from './EntrySheet';
-import { useSelectedDate } from './selectedDate';
-import { TimeZoneNote } from './TimeZoneNote';
-import { UpdateCopyBanner } from './UpdateCopyBanner';
-import { useDayEntries } from './useDayEntries';
-import { WaitingEntryCard } from './WaitingEntryCard';
+import { isApprovedEntry, type DayEntry } from './entries/dayEntries';
+import { EntryCard } from './entries/EntryCard';
+import { EntrySheet } from './entries/EntrySheet';
+import { UpdateCopyBanner } from './entries/UpdateCopyBanner';
+import { useDayEntries } from './entries/useDayEntries';
+import { WaitingEntryCard } from './entries/WaitingEntryCard';
 
 export function TodayScreen(): ReactNode {
   const { learner, today } = useLearner();

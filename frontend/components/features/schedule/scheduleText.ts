@@ -1,6 +1,6 @@
 import { formatDate, formatRelativeDate, formatTime, getZonedDate, getZonedTime } from '@/utils/dates';
 
-import { WEEKDAYS } from './weekdays';
+import { WEEKDAYS } from './calendar/weekdays';
 
 export const REPEAT_PRESETS = [
   { label: 'Every day', repeatDays: [1, 2, 3, 4, 5, 6, 7] },

@@ -5,9 +5,9 @@ import { SetPinModal } from '@/components/features/pin/SetPinModal';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SheetRow } from '@/components/ui/SheetRow';
 
 import { ScreenPinningSheet } from './ScreenPinningSheet';
-import { SheetRow } from './SheetRow';
 
 export function LockSettings(): ReactNode {
   const { learner } = useLearner();

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AboutRows } from '@/components/features/about/AboutRows';
 import { AlertsRow } from '@/components/features/alerts/AlertsRow';
 import { LinkedPhoneRows } from '@/components/features/device-link/LinkedPhoneRows';
 import { EditLearnerSheet } from '@/components/features/learners/EditLearnerSheet';
@@ -10,14 +11,13 @@ import { OfflineNotice } from '@/components/features/requests/OfflineNotice';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SheetRow } from '@/components/ui/SheetRow';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/store/hooks';
 import { selectAppMode } from '@/store/selectors';
 
-import { AboutRows } from './about/AboutRows';
 import { DeleteLearnerRow } from './DeleteLearnerRow';
 import { LockSettings } from './LockSettings';
-import { SheetRow } from './SheetRow';
 import { FeedbackSettings, VoiceSettings } from './SoundSettings';
 import { formatTimeZoneName } from './time-zone/timeZones';
 import { TimeZoneSheet } from './time-zone/TimeZoneSheet';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { VoiceNotice } from '@/components/features/learners/VoiceNotice';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
@@ -9,7 +10,6 @@ import { useAdapters } from '@/hooks/useAdapters';
 
 import { SpeechRateRow } from './SpeechRateRow';
 import { useOptimisticSettings } from './useOptimisticSettings';
-import { VoiceNotice } from './VoiceNotice';
 
 const SAMPLE_SENTENCE = 'Wash your hands';
 

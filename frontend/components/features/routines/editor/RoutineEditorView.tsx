@@ -2,10 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { useCallback, useState, type ReactNode } from 'react';
 
 import { useLearner } from '@/components/features/learners/useLearner';
-import { isApprovedEntry } from '@/components/features/schedule/dayEntries';
-import { ScheduleSheet } from '@/components/features/schedule/ScheduleSheet';
-import { showScheduleDate } from '@/components/features/schedule/selectedDate';
-import { UpdateCopyBanner } from '@/components/features/schedule/UpdateCopyBanner';
+import { showScheduleDate } from '@/components/features/schedule/calendar/selectedDate';
+import { isApprovedEntry } from '@/components/features/schedule/entries/dayEntries';
+import { UpdateCopyBanner } from '@/components/features/schedule/entries/UpdateCopyBanner';
+import { ScheduleSheet } from '@/components/features/schedule/form/ScheduleSheet';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { Chip } from '@/components/ui/Chip';

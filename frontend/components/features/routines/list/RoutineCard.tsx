@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PictureRow } from '@/components/features/pictures/PictureRow';
-import { EntryHeading } from '@/components/features/schedule/EntryHeading';
+import { EntryHeading } from '@/components/features/schedule/entries/EntryHeading';
 import { formatScheduleSummary } from '@/components/features/schedule/scheduleText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Surface } from '@/components/ui/Surface';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { ErrorNotice } from '@/components/features/requests/ErrorNotice';
-import { ScheduleSheet } from '@/components/features/schedule/ScheduleSheet';
+import { ScheduleSheet } from '@/components/features/schedule/form/ScheduleSheet';
 import { formatScheduleSummary } from '@/components/features/schedule/scheduleText';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
