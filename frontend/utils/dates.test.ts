@@ -13,6 +13,14 @@ it.each([
   expect(getZonedDateTime(instant, timeZone)).toBe(expectedDateTime);
 });
 
+it('reads hour 24 from Hermes on Android as hour 0', () => {
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementationOnce(() => ({ format: () => '01/12/2027, 24:05' }) as Intl.DateTimeFormat);
+
+  expect(getZonedDateTime('2027-01-12T00:05:00Z', 'Europe/London')).toBe('2027-01-12T00:05');
+});
+
 it('shifts a date across a year boundary', () => {
   expect(shiftDate('2027-01-01', -1)).toBe('2026-12-31');
 });

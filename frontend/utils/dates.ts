@@ -33,7 +33,8 @@ export function getZonedDateTime(instant: Instant, timeZone: string): string {
   const formatter = formatterByTimeZone.get(timeZone) ?? createWallClockFormatter(timeZone);
   formatterByTimeZone.set(timeZone, formatter);
   const [month, day, year, hour, minute] = formatter.format(new Date(instant)).split(/\D+/);
-  return `${year}-${month}-${day}T${hour}:${minute}`;
+  // Hermes on Android formats the hour after midnight as 24, whichever 24-hour `hourCycle` is requested.
+  return `${year}-${month}-${day}T${hour === '24' ? '00' : hour}:${minute}`;
 }
 
 export function getZonedDate(instant: Instant, timeZone: string): string {
