@@ -15,6 +15,10 @@ export interface CompletionQueueState {
 
 const initialState: CompletionQueueState = { items: [] };
 
+function releaseHolds(state: CompletionQueueState): void {
+  for (const item of state.items) item.heldUntil = 0;
+}
+
 export const completionQueueSlice = createSlice({
   name: 'completionQueue',
   initialState,
@@ -22,6 +26,7 @@ export const completionQueueSlice = createSlice({
     completionQueued(state, { payload }: PayloadAction<OwnedCompletion>) {
       state.items = [...state.items.filter(({ id }) => id !== payload.id), payload];
     },
+    completionHoldsReleased: releaseHolds,
     completionQueueDiscarded(state, { payload }: PayloadAction<{ ownerId: string | null }>) {
       state.items = state.items.filter(({ ownerId }) => ownerId !== payload.ownerId);
     },
@@ -34,9 +39,7 @@ export const completionQueueSlice = createSlice({
         state.items = state.items.filter(({ id, undone }) => undoneByAnsweredId.get(id) !== undone);
       })
       // An unlinked phone is allowed one last upload, which must include a held item.
-      .addCase(learnerCacheCleared, (state) => {
-        for (const item of state.items) item.heldUntil = 0;
-      }),
+      .addCase(learnerCacheCleared, releaseHolds),
 });
 
-export const { completionQueued, completionQueueDiscarded } = completionQueueSlice.actions;
+export const { completionQueued, completionHoldsReleased, completionQueueDiscarded } = completionQueueSlice.actions;

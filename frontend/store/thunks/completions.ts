@@ -5,7 +5,7 @@ import { UNDO_WINDOW_MS, type QueuedCompletion } from '@/services/sync/completio
 
 import { completionsAnswered } from '../actions';
 import { selectOwnerId } from '../selectors';
-import { completionQueued } from '../slices/completionQueueSlice';
+import { completionHoldsReleased, completionQueued } from '../slices/completionQueueSlice';
 import type { AppThunk } from '../types';
 
 interface CardCheck {
@@ -41,6 +41,14 @@ export function checkCard({ entryId, cardId, isFinalCard }: CardCheck): AppThunk
 
 export function undoCheck(completion: QueuedCompletion): AppThunk {
   return queueCompletion({ ...completion, undone: true, heldUntil: 0 });
+}
+
+/** Uploads the queue without waiting for an undo window. */
+export function uploadHeldCompletions(): AppThunk {
+  return (dispatch, _getState, services) => {
+    dispatch(completionHoldsReleased());
+    void services.syncEngine?.flushCompletionQueue();
+  };
 }
 
 /** Resolves to whether the server answered every item. */

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useAppDispatch } from '@/store/hooks';
+import { uploadHeldCompletions } from '@/store/thunks/completions';
 import { resumeSync } from '@/store/thunks/syncEngine';
 
 /** Syncs on foreground and on any network change. The request, not the reported state, decides whether the app is offline. */
@@ -13,6 +14,8 @@ export function useSyncTriggers(): void {
     const networkSubscription = addNetworkStateListener(() => dispatch(resumeSync()));
     const appStateSubscription = AppState.addEventListener('change', (status) => {
       if (status === 'active') dispatch(resumeSync());
+      // Timers are suspended in the background, so a held check would wait for the next foreground.
+      if (status === 'background') dispatch(uploadHeldCompletions());
     });
     return () => {
       networkSubscription.remove();
