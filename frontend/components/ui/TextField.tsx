@@ -1,5 +1,5 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/layout';
 import { typography } from '@/constants/typography';
@@ -42,6 +42,11 @@ export function TextField({
   const isCounterVisible = characterLimit !== undefined && (isFocused || isOverLimit || inputProps.multiline);
   const hasError = error !== undefined;
   const message = error ?? hint;
+
+  // Neither VoiceOver nor TalkBack announces the alert role when a view appears.
+  useEffect(() => {
+    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
 
   return (
     <View style={styles.field}>

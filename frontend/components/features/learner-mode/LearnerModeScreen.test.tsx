@@ -4,6 +4,7 @@ import { impactAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo } from 'react-native';
 
+import { emitAppStateChange } from '@/test/appEvents';
 import { stopTestStore } from '@/test/createTestStore';
 import { buildCards, buildEntry, buildSnapshot, LEARNER_ID } from '@/test/factories';
 import { createFakeAdapters } from '@/test/fakeAdapters';
@@ -58,6 +59,15 @@ describe('Done', () => {
 
     expect(impactAsync).toHaveBeenCalledTimes(expectedCount);
     expect(createAudioPlayer().play).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('uploads the final check at once when the app enters the background', async () => {
+    const { server } = await renderLearnerMode({ entries: [oneCardEntry] });
+    await pressButton('Done');
+
+    await emitAppStateChange('background');
+
+    expect(server.getRequests('POST /completions')).toHaveLength(1);
   });
 
   it('keeps working after a 401', async () => {
@@ -164,6 +174,15 @@ describe('speech', () => {
     await pressButton('Done');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Wash your face. Step 2 of 3');
+  });
+
+  it('announces nothing while a card is being read aloud', async () => {
+    const adapters = createFakeAdapters();
+    adapters.speech.speakText.mockReturnValue(new Promise(() => undefined));
+
+    await renderLearnerMode({ adapters });
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('Turn on the water. Step 1 of 3');
   });
 });
 

@@ -65,9 +65,11 @@ export function LockButton({ onOpen }: { onOpen: () => void }): ReactNode {
       <Pressable
         role="button"
         aria-label="Caregiver lock"
-        accessibilityHint="Hold for 2 seconds to enter the secret code"
-        accessibilityActions={[{ name: 'activate' }, { name: 'longpress', label: 'Enter the secret code' }]}
+        accessibilityHint="Asks for the secret code"
+        // TalkBack's double tap sends the `activate` action; VoiceOver's calls onAccessibilityTap.
+        accessibilityActions={[{ name: 'activate', label: 'Enter the secret code' }]}
         onAccessibilityAction={onOpen}
+        onAccessibilityTap={onOpen}
         onPressIn={() => setPressState('held')}
         onPressOut={() => setPressState('released')}
         style={styles.button}

@@ -20,15 +20,23 @@ interface Utterance {
 export function useReadAloud({ id, text, announcement = text, speechRate }: Utterance): () => Promise<void> {
   const { speech } = useAdapters();
   const replayGuard = useRef({ blockedUntil: 0 });
-
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [id, announcement]);
+  const speechEnd = useRef(Promise.resolve());
 
   useEffect(() => {
     if (speechRate === null) return;
     replayGuard.current = { blockedUntil: 0 };
-    void speech.speakText(text, speechRate);
+    speechEnd.current = speech.speakText(text, speechRate);
     return () => speech.stopSpeaking();
   }, [speech, id, text, speechRate]);
+
+  // The screen reader has its own voice, which would overlap the utterance.
+  useEffect(() => {
+    let isCurrent = true;
+    void speechEnd.current.then(() => {
+      if (isCurrent) AccessibilityInfo.announceForAccessibility(announcement);
+    });
+    return () => void (isCurrent = false);
+  }, [id, announcement]);
 
   return async function replaySpeech() {
     const guard = replayGuard.current;
