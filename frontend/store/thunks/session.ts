@@ -68,7 +68,7 @@ const NOT_A_MEMBER_ERROR: RequestError = {
 
 /** Starts a temporary session. Rejects with a RequestError unless the account is a member for `learnerId`. */
 export function signInAsMember(session: Session, learnerId: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     dispatch(temporaryTokenReceived(session.token));
     const { error } = await dispatch(
       api.endpoints.listMembers.initiate({ id: learnerId }, { subscribe: false, forceRefetch: true }),
@@ -77,7 +77,8 @@ export function signInAsMember(session: Session, learnerId: string): AppThunk<Pr
       await dispatch(endTemporarySession());
       throw toThrowable(error.code === 'access_revoked' ? NOT_A_MEMBER_ERROR : toRequestError(error));
     }
-    dispatch(temporarySessionStarted(session.account));
+    // endTemporarySession can run during the request.
+    if (getState().credentials.temporaryToken === session.token) dispatch(temporarySessionStarted(session.account));
   };
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { CredentialsSignIn } from '@/components/features/auth/forms/CredentialsSignIn';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import type { Session } from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
-import { signInAsMember, unlockAsMember } from '@/store/thunks/session';
+import { endTemporarySession, signInAsMember, unlockAsMember } from '@/store/thunks/session';
 
 import { SetPinFlow } from './SetPinFlow';
 
@@ -22,10 +22,18 @@ export function ForgottenPinFlow({ learnerId, onClose }: ForgottenPinFlowProps):
   const dispatch = useAppDispatch();
   const [memberSession, setMemberSession] = useState<Session | null>(null);
   const unlocking = useAction((session: Session) => dispatch(unlockAsMember(session)));
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
 
   async function verifyMembership(session: Session): Promise<void> {
     await dispatch(signInAsMember(session, learnerId));
-    setMemberSession(session);
+    // A slow sign-in can complete after the flow was closed; its session must not outlive the flow.
+    if (isMounted.current) setMemberSession(session);
+    else await dispatch(endTemporarySession());
   }
 
   if (memberSession) {

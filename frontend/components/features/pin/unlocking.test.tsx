@@ -51,10 +51,13 @@ describe('the lock', () => {
     expect(screen.queryByText('Enter the secret code')).toBeNull();
   });
 
-  it('opens through its screen reader action', async () => {
+  it.each([
+    ['TalkBack', 'accessibilityAction'],
+    ['VoiceOver', 'accessibilityTap'],
+  ])('opens with a %s double tap', async (_screenReader, eventName) => {
     await renderLearnerMode();
 
-    fireEvent(screen.getByRole('button', { name: 'Caregiver lock' }), 'accessibilityAction');
+    fireEvent(screen.getByRole('button', { name: 'Caregiver lock' }), eventName);
 
     expect(screen.getByText('Enter the secret code')).toBeOnTheScreen();
   });
@@ -135,6 +138,22 @@ describe('a forgotten PIN', () => {
     await signInOnPad();
 
     expect(screen.getByText(/isn’t one of this learner’s members/)).toBeOnTheScreen();
+  });
+
+  it('discards a sign-in that completes after Close', async () => {
+    const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 1000, memberHandlers['POST /auth/login']));
+    const { getPathname } = await renderLearnerMode({
+      session: 'linkedPhone',
+      handlers: { ...memberHandlers, 'POST /auth/login': respondSlowly },
+    });
+    await holdLock();
+    await signInOnPad();
+    await pressButton('Close');
+
+    await holdLock();
+    await enterDigits(PIN);
+
+    expect(getPathname()).toBe('/linked-home');
   });
 
   it('does not open the signed-in account to another member', async () => {
