@@ -7,6 +7,7 @@ export const sizes = {
   button: 56,
   doneButton: 92,
   tabBar: 62,
+  tabletMinSide: 600,
   /** Caregiver content is centered at this width on tablets. */
   contentMaxWidth: 640,
 } as const;

@@ -3,7 +3,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/layout';
 
-const TABLET_MIN_SIDE = 600;
 const PHONE_MIN_HEIGHT = 700;
 
 const metricsBySizeClass = {
@@ -28,7 +27,7 @@ export function useLearnerLayout(): LearnerLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isCompact = height < PHONE_MIN_HEIGHT;
-  const largeSizeClass = width >= TABLET_MIN_SIDE ? 'tablet' : 'phone';
+  const largeSizeClass = width >= sizes.tabletMinSide ? 'tablet' : 'phone';
   const metrics = metricsBySizeClass[isCompact ? 'compact' : largeSizeClass];
   const contentWidth = width - insets.left - insets.right - 2 * metrics.padding;
   return { ...metrics, contentWidth, isCompact, isLandscape: width > height };
