@@ -1,6 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/layout';
@@ -16,8 +17,20 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
+interface StickyFooterProps {
+  /** Keeps the footer above the keyboard. */
+  isFooterSticky?: boolean;
+  onFooterLayout?: ViewProps['onLayout'];
+}
+
 /** The page frame: background, safe areas, header and footer. Under a tab bar, content extends behind it. */
-export function Screen({ header, footer, children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  footer,
+  isFooterSticky = false,
+  onFooterLayout,
+  children,
+}: ScreenProps & StickyFooterProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -31,7 +44,16 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
     <View style={[styles.screen, padding]}>
       {header ? <View style={[contentStyles.column, styles.header]}>{header}</View> : null}
       <View style={styles.content}>{children}</View>
-      {footer ? <View style={[contentStyles.column, styles.footer]}>{footer}</View> : null}
+      {footer ? (
+        <KeyboardStickyView
+          enabled={isFooterSticky}
+          offset={{ opened: insets.bottom }}
+          onLayout={onFooterLayout}
+          style={[contentStyles.column, styles.footer]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
     </View>
   );
 }
@@ -46,5 +68,10 @@ const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { paddingVertical: spacing.small },
   content: { flex: 1 },
-  footer: { gap: spacing.small, paddingTop: spacing.small, paddingBottom: spacing.gap },
+  footer: {
+    gap: spacing.small,
+    paddingTop: spacing.small,
+    paddingBottom: spacing.gap,
+    backgroundColor: colors.background,
+  },
 }));

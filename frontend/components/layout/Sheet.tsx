@@ -57,7 +57,11 @@ export function Sheet({ title, onClose, footer, isFullHeight = false, children }
       onRequestClose={() => onClose()}
     >
       <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.gap }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.backdrop, { paddingTop: insets.top + spacing.gap }]}
+        >
           <Pressable accessible={false} tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
           <Animated.View
             onAccessibilityEscape={onClose}
