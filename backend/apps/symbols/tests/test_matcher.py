@@ -22,6 +22,9 @@ def test_action_ranks_above_its_object():
         ("trainers off", "take-off-shoes"),
         ("trousers down", "pull-pants-down"),
         ("pants up", "pull-pants-up"),
+        ("stove on", "turn-on-stove"),
+        ("stove off", "turn-off-stove"),
+        ("shut the fridge", "close-fridge"),
     ],
 )
 def test_opposites_get_different_symbols(text, expected):
@@ -47,8 +50,24 @@ def test_text_without_a_known_term_matches_nothing(text):
     assert rank_symbols(text, limit=5) == []
 
 
-@pytest.mark.parametrize(("text", "expected"), [("Brush the pony", "horse"), ("Use the tablet", "mobile-phone")])
+@pytest.mark.parametrize(("text", "expected"), [("Brush the pony", "horse"), ("Wipe the window", "window")])
 def test_choose_symbol_prefers_the_object_to_an_unrelated_action(text, expected):
+    assert choose_symbol(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Bow your head", "bow-head"),
+        ("Tie a bow", "pull-loops-tight"),
+        ("Play on your tablet", "use-tablet"),
+        ("Swallow the tablet", "take-medicine-with-adult"),
+        ("Throw away the wrapper", "put-in-bin"),
+        ("Catch the bus", "get-on-bus"),
+        ("Run a bath", "fill-bath"),
+    ],
+)
+def test_choose_symbol_resolves_an_ambiguous_word_from_its_phrase(text, expected):
     assert choose_symbol(text) == expected
 
 
