@@ -1,4 +1,5 @@
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { pickPhoto } from './photoPicker';
 
@@ -19,13 +20,19 @@ function buildPickerResult(width = 800, height = 600) {
   return { canceled: false, assets: [{ uri: 'file:///photo.heic', width, height }] };
 }
 
+async function completePhotoPick(source) {
+  const result = pickPhoto(source);
+  await jest.runAllTimersAsync();
+  return result;
+}
+
 describe('pickPhoto', () => {
   beforeEach(() => {
     launchImageLibraryAsync.mockResolvedValue(buildPickerResult());
   });
 
   it('re-encodes a library photo as JPEG', async () => {
-    expect(await pickPhoto('library')).toEqual({ status: 'picked', uri: 'file:///encoded.jpg' });
+    expect(await completePhotoPick('library')).toEqual({ status: 'picked', uri: 'file:///encoded.jpg' });
     expect(mockImage.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
   });
 
@@ -36,7 +43,7 @@ describe('pickPhoto', () => {
   ])('limits the longer edge of a %i by %i photo', async (width, height, expectedCalls) => {
     launchImageLibraryAsync.mockResolvedValue(buildPickerResult(width, height));
 
-    await pickPhoto('library');
+    await completePhotoPick('library');
 
     expect(mockContext.resize.mock.calls).toEqual(expectedCalls);
   });
@@ -48,18 +55,27 @@ describe('pickPhoto', () => {
     requestCameraPermissionsAsync.mockResolvedValue({ granted });
     launchCameraAsync.mockResolvedValue(buildPickerResult());
 
-    expect((await pickPhoto('camera')).status).toBe(expectedStatus);
+    expect((await completePhotoPick('camera')).status).toBe(expectedStatus);
+  });
+
+  it('waits for the dismissal animation only on iOS', async () => {
+    const onResolved = jest.fn();
+
+    void pickPhoto('library').then(onResolved);
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(onResolved).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
   });
 
   it('reports a closed picker as canceled', async () => {
     launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
-    expect(await pickPhoto('library')).toEqual({ status: 'canceled' });
+    expect(await completePhotoPick('library')).toEqual({ status: 'canceled' });
   });
 
   it('reports an undecodable file as failed', async () => {
     mockContext.renderAsync.mockRejectedValueOnce(new Error('decoding failed'));
 
-    expect(await pickPhoto('library')).toEqual({ status: 'failed' });
+    expect(await completePhotoPick('library')).toEqual({ status: 'failed' });
   });
 });

@@ -6,9 +6,11 @@ import {
   type ImagePickerAsset,
   type ImagePickerOptions,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 const MAX_EDGE_PIXELS = 1024;
 const JPEG_QUALITY = 0.8;
+const IOS_DISMISSAL_DURATION_MS = 600;
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], allowsEditing: true, aspect: [1, 1] };
 
 export type PhotoSource = 'camera' | 'library';
@@ -27,13 +29,20 @@ async function encodeJpeg({ uri, width, height }: ImagePickerAsset): Promise<str
   return result.uri;
 }
 
+/** iOS returns the photo before the picker is dismissed. A Modal that unmounts before then stays on screen. */
+async function waitForPickerDismissal(): Promise<void> {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+}
+
 /** Resolves to a resized JPEG. Only the camera needs a permission: the system picker shares just the chosen photo. */
 export async function pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
   try {
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const asset = (await launchPicker(PICKER_OPTIONS)).assets?.[0];
-    return asset ? { status: 'picked', uri: await encodeJpeg(asset) } : { status: 'canceled' };
+    if (!asset) return { status: 'canceled' };
+    const [uri] = await Promise.all([encodeJpeg(asset), waitForPickerDismissal()]);
+    return { status: 'picked', uri };
   } catch {
     return { status: 'failed' };
   }
