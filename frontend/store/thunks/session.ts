@@ -1,7 +1,7 @@
 import { toRequestError, toThrowable, type RequestError } from '@/services/api/errors';
 import { api, type DeviceSession, type Session } from '@/services/api/generated';
 
-import { deviceLinked, localDataCleared, signedIn, temporarySessionEnded } from '../actions';
+import { deviceLinked, learnerCacheCleared, localDataCleared, signedIn, temporarySessionEnded } from '../actions';
 import { selectOwnerId } from '../selectors';
 import { completionQueueDiscarded } from '../slices/completionQueueSlice';
 import { temporaryTokenReceived } from '../slices/credentialsSlice';
@@ -15,7 +15,13 @@ export function restoreSession(): AppThunk {
     const { linkedLearnerId } = getState().session;
     // The iOS keychain survives a reinstall and the session slice does not, so it serves as the installation marker.
     if (selectOwnerId(getState()) === null) dispatch(localDataCleared());
-    if (linkedLearnerId !== null) dispatch(learnerModeLocked(linkedLearnerId));
+    if (linkedLearnerId !== null) {
+      dispatch(learnerModeLocked(linkedLearnerId));
+      // No sign-in restores a device token that secure storage lost, so the phone must be linked again.
+      if (getState().credentials.token === null) {
+        dispatch(learnerCacheCleared({ learnerId: linkedLearnerId, isAccessRevoked: true }));
+      }
+    }
     dispatch(deleteUnusedPhotos());
   };
 }

@@ -266,6 +266,16 @@ it('offers Welcome on an unlinked phone', async () => {
   expect(getPathname()).toBe('/welcome');
 });
 
+it('asks to be linked again after secure storage loses the device token', async () => {
+  const { store, unmount } = await renderLearnerMode({ session: 'linkedPhone' });
+  unmount();
+  stopTestStore(store);
+
+  await renderLearnerMode({ session: 'stored', adapters: createFakeAdapters() });
+
+  expectHeading('This phone is no longer linked');
+});
+
 it('keeps the lock through a render error', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
   jest.mocked(useKeepAwake).mockImplementation(() => {
