@@ -50,6 +50,18 @@ export default defineConfig(
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
   { files: ['frontend/**'], rules: { 'no-console': 'error' } },
+  {
+    files: ['frontend/components/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[String.raw`JSXText[value=/\S/]`, 'JSXExpressionContainer > Literal[value=/./]'].map((text) => ({
+          selector: `JSXElement[openingElement.name.name=/View$|^Surface$|^Touchable$/] > ${text}`,
+          message: 'React Native renders strings only inside Text.',
+        })),
+      ],
+    },
+  },
   // Playwright names its fixture callback `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   forbidImports(['frontend/**/*.{ts,tsx}'], ['app']),
