@@ -7,6 +7,7 @@ import { selectLocalEntries, selectQueuedCompletions } from '../selectors';
 import { checkCard, undoCheck } from './completions';
 import { requestScheduleSync } from './learners';
 import { startAccountSession } from './session';
+import { temporaryTokenReceived } from '../slices/credentialsSlice';
 
 function createLearnerStore(handlers = {}) {
   return createTestStore({
@@ -127,4 +128,14 @@ it.each([
   await flushPendingWork();
 
   expect(getUploadedItems(server)).toHaveLength(expectedCount);
+});
+
+it('uploads with the phone’s own token during another account’s sign-in', async () => {
+  const { store, server } = await createLearnerStore();
+  store.dispatch(temporaryTokenReceived('non-member-token'));
+
+  queueCheck(store, 'card-1');
+  await flushPendingWork();
+
+  expect(server.getRequests('POST /completions')).toMatchObject([{ token: 'account-token' }]);
 });

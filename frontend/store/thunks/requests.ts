@@ -24,6 +24,8 @@ const policyByEndpoint: Partial<Record<string, EndpointPolicy>> = {
   claimLink: { token: 'none' },
   getSync: { token: 'persistent' },
   reportDeviceStatus: { token: 'persistent' },
+  // The server rejects every item for a non-member's temporary token, which would empty the queue.
+  uploadCompletions: { token: 'persistent' },
   generateSteps: { timeout: SLOW_REQUEST_TIMEOUT_MS },
   suggestStep: { timeout: SLOW_REQUEST_TIMEOUT_MS },
   uploadImage: { timeout: SLOW_REQUEST_TIMEOUT_MS, isMultipart: true },
