@@ -1,4 +1,10 @@
-import { create as createAxios, isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import {
+  create as createAxios,
+  isAxiosError,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 
 import { NETWORK_ERROR, UNEXPECTED_ERROR, isRequestError, type RequestError } from './errors';
 
@@ -28,6 +34,13 @@ export function getAuthorizationHeaders(token: string | null): Record<string, st
   return token === null ? {} : { Authorization: `Bearer ${token}` };
 }
 
+function getResponseError(response: AxiosResponse<unknown> | undefined): RequestError {
+  if (!response) return NETWORK_ERROR;
+  if (isRequestError(response.data)) return response.data;
+  // A captive portal's 200 and a proxy's 5xx mean that the request did not reach the API.
+  return response.status >= 400 && response.status < 500 ? UNEXPECTED_ERROR : NETWORK_ERROR;
+}
+
 export async function sendHttpRequest(
   httpClient: AxiosInstance,
   { body, ...config }: ApiRequest,
@@ -42,8 +55,6 @@ export async function sendHttpRequest(
     return { data: response.data };
   } catch (error) {
     if (!isAxiosError<unknown>(error)) throw error;
-    if (!error.response) return { error: NETWORK_ERROR };
-    // A proxy or a captive portal answers with its own body.
-    return { error: isRequestError(error.response.data) ? error.response.data : UNEXPECTED_ERROR };
+    return { error: getResponseError(error.response) };
   }
 }
