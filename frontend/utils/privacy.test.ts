@@ -26,6 +26,10 @@ describe('findPiiMatches', () => {
     '(+44) 7700 900123',
     '06.12.34.56.78',
     '5 5 5 1 2 3 4',
+    '555−123−4567',
+    '555·123·4567',
+    '٥٥٥١٢٣٤٥٦٧',
+    '५५५ १२३ ४५६७',
   ])('finds the phone number %s', (text) => {
     expect(findPiiMatches(`Call Mum on ${text}, then wait`)).toEqual([{ kind: 'phone', text }]);
   });
@@ -155,6 +159,10 @@ describe('findPiiMatches', () => {
 
   it('finds full-width digits', () => {
     expect(findPiiMatches('５５５１２３４５６７')).toEqual([{ kind: 'phone', text: '5551234567' }]);
+  });
+
+  it('finds a pasted number that contains zero-width characters', () => {
+    expect(findPiiMatches('555\u200b123\u200e4567')).toEqual([{ kind: 'phone', text: '5551234567' }]);
   });
 
   it('lists several matches in the order of the text', () => {

@@ -13,7 +13,7 @@ function buildAlternation(patterns: string): string {
 }
 
 const MIN_PHONE_DIGIT_COUNT = 7;
-const DIGIT_GROUPS = /(?:\(?\+|\()?\d(?:[ ()./\u2010-\u2015-]{0,3}\d)+/g;
+const DIGIT_GROUPS = /(?:\(?\+|\()?\p{Nd}(?:[ ()./·\u2010-\u2015\u2212-]{0,3}\p{Nd})+/gu;
 const CLOCK_TIME = /(?<!\d[.:]?)(?:[01]?\d|2[0-3])[.:][0-5]\d(?!\.?\d)/g;
 const CALENDAR_DATE = /\b(?:\d\d?[./-]\d\d?[./-](?:19|20)\d\d|(?:19|20)\d\d[./-]\d\d?[./-]\d\d?)\b/g;
 const TIME_OR_YEAR_RANGE = /^(?:[0-2]\d[0-5][05]\D+[0-2]\d[0-5][05]|20\d\d\D+20\d\d)$/;
@@ -82,7 +82,7 @@ function findPhoneNumbers(text: string): LocatedMatch[] {
   const maskedText = text.replace(CALENDAR_DATE, maskMatch).replace(CLOCK_TIME, maskMatch);
   return findMatches('phone', maskedText, [DIGIT_GROUPS]).filter(
     (match) =>
-      match.text.replace(/\D/g, '').length >= MIN_PHONE_DIGIT_COUNT &&
+      (match.text.match(/\p{Nd}/gu) ?? []).length >= MIN_PHONE_DIGIT_COUNT &&
       !isCountingSequence(match.text) &&
       !TIME_OR_YEAR_RANGE.test(match.text),
   );
@@ -90,8 +90,8 @@ function findPhoneNumbers(text: string): LocatedMatch[] {
 
 /** Returns the phone numbers, emails and addresses in `text`, in order. Of overlapping matches, the first is kept. */
 export function findPiiMatches(text: string): PiiMatch[] {
-  // NFKC maps full-width digits and no-break spaces to ASCII.
-  const normalizedText = text.normalize('NFKC');
+  // NFKC maps full-width digits and no-break spaces to ASCII. Pasted text can hold invisible format characters.
+  const normalizedText = text.normalize('NFKC').replace(/\p{Cf}/gu, '');
   const candidates = [
     ...findMatches('email', normalizedText, EMAIL_PATTERNS),
     ...findMatches('address', normalizedText, ADDRESS_PATTERNS),

@@ -19,6 +19,21 @@ describe('searchSymbols', () => {
     expect(searchSymbols(query)).toContain(expectedId);
   });
 
+  it.each([
+    ['sandwiches', 'sandwich'],
+    ['buses', 'bus'],
+    ['puppies', 'puppy'],
+    ['eating', 'eat'],
+    ['hugging', 'hug'],
+    ['wiping', 'wipe'],
+  ])('finds for "%s" the best match of "%s"', (query, baseForm) => {
+    expect(searchSymbols(query)).toContain(searchSymbols(baseForm)[0]);
+  });
+
+  it('reads a query of one stop word as a prefix', () => {
+    expect(searchSymbols('to')).toContain('sit-on-toilet');
+  });
+
   it('ignores a word that no symbol has', () => {
     expect(searchSymbols('zzyzx popcorn')[0]).toBe('popcorn');
   });

@@ -23,6 +23,9 @@ describe('findCodeInMessage', () => {
     ['Here is the code: ACD-346, see you on Monday', 'ACD-346'],
     ['code ACD346', 'ACD346'],
     ['For MARTHA, enter ACD-346.', 'ACD-346'],
+    ['Use ACD-346 THANKS', 'ACD-346'],
+    ['Use ACD-346. Sam, 347-996-0100', 'ACD-346'],
+    ['Use ACD-346. Sam, 07700 900123', 'ACD-346'],
   ])('finds the code in %j', (text, expectedCode) => {
     expect(findCodeInMessage(text, 6)).toBe(expectedCode);
   });
