@@ -9,35 +9,37 @@ import { Sheet } from '@/components/layout/Sheet';
 import { AVATAR_SYMBOL_IDS } from '@/components/ui/Avatar';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useCreateLearnerMutation } from '@/services/api/generated';
+import { useCreateLearnerMutation, type LearnerSummary } from '@/services/api/generated';
 import { getDeviceTimeZone } from '@/utils/dates';
 
 import { LearnerProfileFields, learnerProfileSchema } from './LearnerProfileFields';
 
 const DEFAULT_AVATAR = 'fox';
-const draftSchema = z.object({ nickname: z.string(), avatar: z.string() });
+const draftSchema = z.object({ id: z.string(), nickname: z.string(), avatar: z.string() });
+
+type LearnerDraft = z.infer<typeof draftSchema>;
+
+/** A draft whose ID is in `learners` was created by a request whose response was lost, so it is not restored. */
+function getInitialDraft(restoredDraft: LearnerDraft | undefined, learners: LearnerSummary[]): LearnerDraft {
+  if (restoredDraft && !learners.some(({ id }) => id === restoredDraft.id)) return restoredDraft;
+  const unusedAvatar = AVATAR_SYMBOL_IDS.find((symbolId) => !learners.some(({ avatar }) => avatar === symbolId));
+  return { id: randomUUID(), nickname: '', avatar: unusedAvatar ?? DEFAULT_AVATAR };
+}
 
 interface AddLearnerSheetProps {
-  /** The form preselects an avatar that is not among these. */
-  usedAvatars: string[];
+  learners: LearnerSummary[];
   onClose: () => void;
 }
 
-export function AddLearnerSheet({ usedAvatars, onClose }: AddLearnerSheetProps): ReactNode {
+export function AddLearnerSheet({ learners, onClose }: AddLearnerSheetProps): ReactNode {
   const [createLearner] = useCreateLearnerMutation();
-  const [id] = useState(() => randomUUID());
-  const { restoredValues, saveDraft, discardDraft } = useFormDraft('newLearner', draftSchema);
-  const form = useForm({
-    resolver: standardSchemaResolver(learnerProfileSchema),
-    defaultValues: restoredValues ?? {
-      nickname: '',
-      avatar: AVATAR_SYMBOL_IDS.find((symbolId) => !usedAvatars.includes(symbolId)) ?? DEFAULT_AVATAR,
-    },
-  });
+  const { restoredValues, saveDraft, discardDraft } = useFormDraft('new-learner', draftSchema);
+  const [{ id, ...defaultValues }] = useState(() => getInitialDraft(restoredValues, learners));
+  const form = useForm({ resolver: standardSchemaResolver(learnerProfileSchema), defaultValues });
 
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => saveDraft(values) }),
-    [form, saveDraft],
+    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => saveDraft({ id, ...values }) }),
+    [form, id, saveDraft],
   );
 
   const submission = useFormSubmit(form, async (profile) => {

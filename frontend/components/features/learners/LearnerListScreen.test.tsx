@@ -96,6 +96,34 @@ describe('AddLearnerSheet', () => {
     expect(secondRequest.body).toEqual(firstRequest.body);
   });
 
+  it('retries with the same ID after it is reopened', async () => {
+    const { server } = await openSheet({ 'POST /learners': new ErrorResponse(500, 'server_error') });
+    await enterText('Nickname', 'Bean');
+    await pressButton('Add learner');
+    await pressButton('Close');
+
+    await pressButton('Add a learner');
+    await pressButton('Add learner');
+
+    const [firstRequest, secondRequest] = server.getRequests('POST /learners');
+    expect(secondRequest.body).toEqual(firstRequest.body);
+  });
+
+  it('reopens empty when a request with a lost response created the learner', async () => {
+    const { server } = await openSheet();
+    server.setHandler('POST /learners', ({ body }) => {
+      server.setHandler('GET /learners', [buildLearnerSummary(body)]);
+      return new ErrorResponse(504, 'server_error');
+    });
+    await enterText('Nickname', 'Bean');
+    await pressButton('Add learner');
+    await pressButton('Close');
+
+    await pressButton('Add a learner');
+
+    expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('');
+  });
+
   it('preselects an avatar that no other learner has', async () => {
     await openSheet({ 'GET /learners': [buildLearnerSummary({ avatar: 'fox' })] });
 

@@ -24,7 +24,7 @@ const REFRESH_INTERVAL_MS = 5 * 60_000;
 
 export function LearnerListScreen(): ReactNode {
   const query = useListLearnersQuery(undefined, { pollingInterval: REFRESH_INTERVAL_MS });
-  const learners = query.data;
+  const learners = query.data && [...query.data].sort((first, second) => first.nickname.localeCompare(second.nickname));
   const today = useToday(getDeviceTimeZone());
   const [isAdding, setIsAdding] = useState(false);
   const addAction = { label: 'Add a learner', icon: 'person-add', onPress: () => setIsAdding(true) } as const;
@@ -77,9 +77,7 @@ export function LearnerListScreen(): ReactNode {
           )
         }
       />
-      {isAdding && (
-        <AddLearnerSheet usedAvatars={learners?.map(({ avatar }) => avatar) ?? []} onClose={() => setIsAdding(false)} />
-      )}
+      {isAdding && <AddLearnerSheet learners={learners ?? []} onClose={() => setIsAdding(false)} />}
     </>
   );
 }
