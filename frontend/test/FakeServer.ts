@@ -22,6 +22,11 @@ export class ErrorResponse {
   }
 }
 
+/** Return one from a handler to answer with `body` after `delayMs`. */
+export function delayResponse(body: unknown, delayMs: number) {
+  return new Promise((resolve) => setTimeout(resolve, delayMs, body));
+}
+
 /** Answers the app's HTTP requests from handlers keyed by `METHOD /path`. A route without a handler is a 404. */
 export class FakeServer {
   readonly httpClient = createHttpClient('https://api.test');

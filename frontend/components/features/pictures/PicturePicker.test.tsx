@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { pickPhoto } from '@/services/device/photoPicker';
 import { buildCards, buildRoutine } from '@/test/factories';
-import { ErrorResponse } from '@/test/FakeServer';
+import { delayResponse, ErrorResponse } from '@/test/FakeServer';
 import { advanceTime, enterText, pressButton } from '@/test/renderApp';
 import { renderRoutineEditor, SAVE_ROUTE } from '@/test/renderRoutineEditor';
 
@@ -12,11 +11,17 @@ jest.mock('@/services/device/photoPicker', () => ({
 }));
 
 const SUGGESTIONS = { 'Have a snack': ['cookie', 'popcorn'], 'Ride home': ['bicycle'] };
+const SUGGESTION_DELAY_MS = 3000;
+const NO_REWARD = { text: '', symbol_id: null, image_id: null };
+
+function suggestSymbols({ body }) {
+  return { symbol_ids: SUGGESTIONS[body.text] ?? [] };
+}
 
 async function openCard(text = 'Have a snack', symbolId = 'cookie') {
   const result = await renderRoutineEditor(buildRoutine({ cards: buildCards([text], { symbol_id: symbolId }) }), {
     handlers: {
-      'POST /symbols/suggestions': ({ body }) => ({ symbol_ids: SUGGESTIONS[body.text] ?? [] }),
+      'POST /symbols/suggestions': suggestSymbols,
       'POST /images': ({ body }) => ({ id: body.get('id') }),
     },
   });
@@ -28,6 +33,12 @@ async function openPicker() {
   const result = await openCard();
   await pressButton('Choose picture');
   return result;
+}
+
+function delaySuggestions(server) {
+  server.setHandler('POST /symbols/suggestions', (request) =>
+    delayResponse(suggestSymbols(request), SUGGESTION_DELAY_MS),
+  );
 }
 
 async function typeCardText(text) {
@@ -64,8 +75,51 @@ describe('picture suggestions', () => {
     expect(screen.getByLabelText('Picture: Popcorn')).toBeOnTheScreen();
   });
 
+  it('leave a picture that is chosen in the reopened sheet while they load', async () => {
+    const { server } = await openCard();
+    delaySuggestions(server);
+    await typeCardText('Ride home');
+    await pressButton('Done');
+    await pressButton(/^Card 1,/);
+    await pressButton('Choose picture');
+    await enterText('Search pictures', 'popcorn');
+    await pressButton('Popcorn');
+
+    await advanceTime(SUGGESTION_DELAY_MS);
+
+    expect(screen.getByLabelText('Picture: Popcorn')).toBeOnTheScreen();
+  });
+
+  it('do not restore a reward that is removed while they load', async () => {
+    const { server } = await renderRoutineEditor(buildRoutine({ reward: NO_REWARD }));
+    delaySuggestions(server);
+    await pressButton('No reward');
+    await enterText('Reward', 'Ride home');
+    await pressButton('Remove reward');
+
+    await advanceTime(2 * SUGGESTION_DELAY_MS);
+
+    expect(screen.queryByLabelText('Remove reward')).toBeNull();
+  });
+
+  it('resume after a reward with a chosen picture is removed', async () => {
+    const { server } = await openCard();
+    await pressButton('Done');
+    await pressButton('Play ball outside');
+    await pressButton('Choose reward picture');
+    await pressButton('Take a photo');
+    await pressButton('Remove reward');
+
+    await enterText('Reward', 'Ride home');
+    await advanceTime(500);
+    await pressButton('Done');
+    await pressButton('Save');
+
+    expect(server.getRequests(SAVE_ROUTE)[0].body.reward.symbol_id).toBe('bicycle');
+  });
+
   it('come from the local search while offline', async () => {
-    const { server } = await openCard('Have a snack', 'star');
+    const { server } = await openCard('Have a snack', 'do-next-step');
     server.isReachable = false;
 
     await typeCardText('Popcorn');
@@ -149,7 +203,7 @@ describe('PicturePicker', () => {
 
   it('ignores an upload that finishes after Cancel', async () => {
     const { server } = await openPicker();
-    server.setHandler('POST /images', () => new Promise((resolve) => setTimeout(resolve, 2000, {})));
+    server.setHandler('POST /images', () => delayResponse({}, 2000));
     await pressButton('Choose a photo');
     expect(screen.getByRole('progressbar', { name: 'Uploading photo' })).toBeOnTheScreen();
 
@@ -160,12 +214,12 @@ describe('PicturePicker', () => {
   });
 
   it('offers the system settings when the camera permission is denied', async () => {
-    await openPicker();
+    const { adapters } = await openPicker();
     pickPhoto.mockResolvedValueOnce({ status: 'denied' });
 
     await pressButton('Take a photo');
     await pressButton('Open settings');
 
-    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+    expect(adapters.dialogs.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 });

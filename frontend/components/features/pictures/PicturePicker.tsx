@@ -13,13 +13,13 @@ import { spacing } from '@/constants/layout';
 import { searchSymbols } from '@/utils/symbolSearch';
 import { formatCount } from '@/utils/text';
 
+import type { CaptionedPicture } from './captionedPicture';
 import { PhotoButtons } from './PhotoButtons';
 import { PhotoUploadPanel } from './PhotoUploadPanel';
 import type { PictureSource } from './Picture';
 import { SymbolGrid, type SymbolSection } from './SymbolGrid';
 import { useSymbolSuggestions } from './symbolSuggestions';
 import { usePhotoUpload } from './usePhotoUpload';
-import type { CaptionedPicture } from './usePictureEditing';
 
 const ALL_CATEGORIES_TITLE = 'All';
 

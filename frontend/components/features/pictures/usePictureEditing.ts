@@ -3,15 +3,11 @@ import { useRef } from 'react';
 import { useAppDispatch } from '@/store/hooks';
 import { FALLBACK_SYMBOL_ID } from '@/utils/symbols';
 
+import { isSamePicture, type CaptionedPicture, type CaptionedPictureUpdate } from './captionedPicture';
 import type { PictureSource } from './Picture';
 import { loadSymbolSuggestions } from './symbolSuggestions';
 
 const SUGGESTION_DEBOUNCE_MS = 250;
-
-/** A card or a reward. */
-export interface CaptionedPicture extends PictureSource {
-  text: string;
-}
 
 interface PictureEditing {
   changeText: (text: string) => void;
@@ -26,12 +22,20 @@ interface PictureEditing {
  */
 export function usePictureEditing(
   value: CaptionedPicture,
-  onChange: (changes: Partial<CaptionedPicture>) => void,
+  onChange: (update: CaptionedPictureUpdate) => void,
 ): PictureEditing {
   const dispatch = useAppDispatch();
   const isChosen = useRef(false);
   // Not cancelled on unmount: a card whose sheet closes right after typing still gets its picture.
   const pendingEdit = useRef<{ previousValue: CaptionedPicture; timer: ReturnType<typeof setTimeout> }>(null);
+
+  /** Applies a symbol from a slow request, unless the text or picture no longer equals `expectedValue`. */
+  function replaceSymbol(expectedValue: CaptionedPicture, symbolId: string | null): void {
+    onChange((current) => {
+      const isUnchanged = current.text === expectedValue.text && isSamePicture(current, expectedValue);
+      return isUnchanged ? { ...current, symbol_id: symbolId, image_id: null } : current;
+    });
+  }
 
   async function suggestPicture(previousValue: CaptionedPicture, text: string): Promise<void> {
     const edit = pendingEdit.current;
@@ -41,11 +45,15 @@ export function usePictureEditing(
     ]);
     if (edit !== pendingEdit.current || isChosen.current) return;
     pendingEdit.current = null;
-    if ([null, FALLBACK_SYMBOL_ID, previousBestId].includes(previousValue.symbol_id)) onChange({ symbol_id: bestId });
+    if ([null, FALLBACK_SYMBOL_ID, previousBestId].includes(previousValue.symbol_id)) {
+      replaceSymbol({ ...previousValue, text }, bestId);
+    }
   }
 
   function changeText(text: string): void {
-    onChange({ text });
+    onChange((current) => ({ ...current, text }));
+    // Removing a reward removes its chosen picture too.
+    if (value.symbol_id === null) isChosen.current = false;
     if (isChosen.current || value.image_id !== null) return;
     const previousValue = pendingEdit.current?.previousValue ?? { ...value };
     clearTimeout(pendingEdit.current?.timer);
@@ -55,7 +63,7 @@ export function usePictureEditing(
 
   function choosePicture(picture: PictureSource): void {
     isChosen.current = true;
-    onChange(picture);
+    onChange((current) => ({ ...current, ...picture }));
   }
 
   async function regeneratePicture(): Promise<boolean> {
@@ -63,7 +71,8 @@ export function usePictureEditing(
     const visibleSymbolId = value.image_id === null ? value.symbol_id : null;
     const nextId = symbolIds[(symbolIds.findIndex((id) => id === visibleSymbolId) + 1) % symbolIds.length];
     if (nextId === undefined || nextId === visibleSymbolId) return false;
-    choosePicture({ symbol_id: nextId, image_id: null });
+    isChosen.current = true;
+    replaceSymbol(value, nextId);
     return true;
   }
 

@@ -108,7 +108,7 @@ export function NewRoutineScreen(): ReactNode {
         reward={values.reward}
         isDisabled={!isEditable}
         error={rewardText.fieldState.error?.message}
-        onChange={(changes) => form.setValue('reward', { ...form.getValues('reward'), ...changes })}
+        onChange={(update) => form.setValue('reward', update(form.getValues('reward')))}
       />
       {isWarningOpen && (
         <Sheet

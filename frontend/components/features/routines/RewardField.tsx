@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
+import type { CaptionedPictureUpdate } from '@/components/features/pictures/captionedPicture';
 import { PicturePicker } from '@/components/features/pictures/PicturePicker';
 import { usePictureEditing } from '@/components/features/pictures/usePictureEditing';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,7 +15,7 @@ import { RewardTile } from './RewardTile';
 interface RewardFieldProps {
   reward: Reward;
   error: string | undefined;
-  onChange: (changes: Partial<Reward>) => void;
+  onChange: (update: CaptionedPictureUpdate) => void;
   isDisabled?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -50,7 +51,7 @@ export function RewardField({ reward, error, onChange, isDisabled, ref }: Reward
               label="Remove reward"
               isDisabled={isDisabled}
               icon="close"
-              onPress={() => onChange(NO_REWARD)}
+              onPress={() => onChange(() => NO_REWARD)}
             />
           )
         }

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { CaptionedPictureUpdate } from '@/components/features/pictures/captionedPicture';
 import { PicturePicker } from '@/components/features/pictures/PicturePicker';
 import { PictureTile } from '@/components/features/pictures/PictureTile';
-import { usePictureEditing, type CaptionedPicture } from '@/components/features/pictures/usePictureEditing';
+import { usePictureEditing } from '@/components/features/pictures/usePictureEditing';
 import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -43,9 +44,11 @@ export function CardSheet({ editor: { state, editContent }, card, onClose }: Car
     card.symbol_id === FALLBACK_SYMBOL_ID &&
     !findCard(state.savedContent, card.id);
 
-  function changeCard({ symbol_id, ...changes }: Partial<CaptionedPicture>): void {
-    const symbolChange = symbol_id !== undefined && { symbol_id: symbol_id ?? FALLBACK_SYMBOL_ID };
-    editContent((content) => updateCard(content, card.id, { ...changes, ...symbolChange }));
+  function changeCard(update: CaptionedPictureUpdate): void {
+    editContent((content) => {
+      const { text, symbol_id, image_id } = update(findCard(content, card.id) ?? card);
+      return updateCard(content, card.id, { text, symbol_id: symbol_id ?? FALLBACK_SYMBOL_ID, image_id });
+    });
   }
   const { changeText, choosePicture, regeneratePicture } = usePictureEditing(card, changeCard);
   const regeneration = useAction(async () => setTextWithoutAlternative((await regeneratePicture()) ? null : card.text));
@@ -105,7 +108,7 @@ export function CardSheet({ editor: { state, editContent }, card, onClose }: Car
           <PictureTile source={card} size={124} color="stripTile" />
         </Touchable>
         <View style={styles.pictureActions}>
-          <Chip label="Choose picture" icon="images-outline" variant="filled" onPress={() => setIsPickerOpen(true)} />
+          <Chip label="Choose picture" icon="images" variant="filled" onPress={() => setIsPickerOpen(true)} />
           <Chip
             label="Regenerate picture"
             icon="refresh"
@@ -121,7 +124,7 @@ export function CardSheet({ editor: { state, editContent }, card, onClose }: Car
       <ChipGroup>
         <Chip label="Move up" icon="arrow-up" isDisabled={index === 0} onPress={() => moveBy(-1)} />
         <Chip label="Move down" icon="arrow-down" isDisabled={index === cards.length - 1} onPress={() => moveBy(1)} />
-        <Chip label="Delete" icon="trash-outline" onPress={deletion.runAction} />
+        <Chip label="Delete" icon="trash" onPress={deletion.runAction} />
       </ChipGroup>
       {isPickerOpen && <PicturePicker value={card} onSelect={choosePicture} onClose={() => setIsPickerOpen(false)} />}
     </Sheet>

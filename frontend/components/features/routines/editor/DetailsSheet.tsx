@@ -30,9 +30,7 @@ export function DetailsSheet({ editor, onClose }: { editor: RoutineEditor; onClo
       <RewardField
         reward={reward}
         error={rewardError}
-        onChange={(changes) =>
-          editor.editContent((content) => ({ ...content, reward: { ...content.reward, ...changes } }))
-        }
+        onChange={(update) => editor.editContent((content) => ({ ...content, reward: update(content.reward) }))}
       />
     </Sheet>
   );

@@ -1,16 +1,8 @@
-import type { CaptionedPicture } from '@/components/features/pictures/usePictureEditing';
+import { isSamePicture, type CaptionedPicture } from '@/components/features/pictures/captionedPicture';
 import type { Card } from '@/services/api/generated';
 
 import { insertMissingIds, mergeOrder, type Versions } from './mergeOrder';
-import {
-  findCard,
-  getCardIds,
-  isSameCard,
-  isSamePicture,
-  isSameText,
-  updateCard,
-  type RoutineContent,
-} from './routineContent';
+import { findCard, getCardIds, isSameCard, isSameText, updateCard, type RoutineContent } from './routineContent';
 
 /** `title`, `reward`, `order` or a card ID. */
 export type PartId = string;

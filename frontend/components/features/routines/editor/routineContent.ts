@@ -1,4 +1,4 @@
-import type { CaptionedPicture } from '@/components/features/pictures/usePictureEditing';
+import { isSamePicture, type CaptionedPicture } from '@/components/features/pictures/captionedPicture';
 import type { Card, Routine } from '@/services/api/generated';
 
 /** The part of a routine that the editor changes. */
@@ -15,10 +15,6 @@ export function findCard({ cards }: RoutineContent, cardId: string): Card | unde
 /** The server trims text, so surrounding spaces are not a difference. */
 export function isSameText(first: string, second: string): boolean {
   return first.trim() === second.trim();
-}
-
-export function isSamePicture(first: CaptionedPicture, second: CaptionedPicture): boolean {
-  return first.symbol_id === second.symbol_id && first.image_id === second.image_id;
 }
 
 /** Compares the text and picture of two cards or rewards. */
