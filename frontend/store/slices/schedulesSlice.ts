@@ -1,4 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import { shallowEqual } from 'react-redux';
 
 import type { LearnerSettings, Sync, SyncEntry } from '@/services/api/generated';
@@ -26,8 +27,10 @@ function applySync(cachedEntries: SyncEntry[], sync: Sync): SyncEntry[] {
   const entryById = new Map(sync.is_full ? [] : cachedEntryById);
   for (const entryId of sync.removed_entry_ids) entryById.delete(entryId);
   for (const entry of sync.entries) {
-    const cachedCompletions = cachedEntryById.get(entry.id)?.completions ?? [];
-    entryById.set(entry.id, { ...entry, completions: mergeCompletions(cachedCompletions, entry.completions) });
+    const cachedEntry = cachedEntryById.get(entry.id);
+    const completions = mergeCompletions(cachedEntry?.completions ?? [], entry.completions);
+    // Unchanged cards keep their identity, so their memoized pictures do not render again.
+    entryById.set(entry.id, copyWithStructuralSharing(cachedEntry, { ...entry, completions }));
   }
   return [...entryById.values()];
 }
@@ -46,7 +49,7 @@ export const schedulesSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(scheduleSynced, (state, { payload: sync }) => {
-        const cached = state.byLearnerId[sync.learner.id];
+        const cached = original(state)?.byLearnerId[sync.learner.id];
         if (cached && isUnchanged(cached, sync)) return;
         state.byLearnerId[sync.learner.id] = {
           cursor: sync.cursor,

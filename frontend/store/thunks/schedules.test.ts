@@ -45,6 +45,16 @@ describe('the schedule cache', () => {
     expect(getEntryIds(app)).toEqual(expectedIds);
   });
 
+  it('keeps the identity of a snapshot that a sync did not change', async () => {
+    const app = await createSyncedStore();
+    const [{ snapshot }] = selectLocalEntries(app.store.getState(), LEARNER_ID);
+    const startedEntry = { ...JSON.parse(JSON.stringify(photoEntry)), started_at: '2027-01-12T07:00:00Z' };
+
+    await syncWithResponse(app, buildSync({ is_full: false, entries: [startedEntry] }));
+
+    expect(selectLocalEntries(app.store.getState(), LEARNER_ID)[0].snapshot).toBe(snapshot);
+  });
+
   it('is cleared for a learner who is missing from the account’s list', async () => {
     const app = await createSyncedStore();
     app.server.setHandler('GET /sync', new ErrorResponse(403, 'access_revoked'));

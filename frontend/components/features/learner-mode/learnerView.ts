@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import type { Completion, SyncEntry } from '@/services/api/generated';
 import type { LearnerActivityState } from '@/store/slices/learnerActivitySlice';
 import { getZonedDate, getZonedDateTime, shiftDate } from '@/utils/dates';
@@ -7,6 +9,9 @@ import { getRoutineState, type RoutineState } from './routineState';
 
 const IDLE_TIMEOUT_MS = 30 * 60_000;
 const OVERDUE_AFTER_MS = 3 * 60 * 60_000;
+
+// A check changes one entry, so the day's other routines are not derived again.
+const getCachedRoutineState = weakMapMemoize(getRoutineState);
 
 export type LearnerView = {
   /** Today's routines, in order. */
@@ -92,7 +97,7 @@ export function getLearnerView(input: LearnerViewInput): LearnerView {
   const wallClock = getZonedDateTime(input.now, input.timeZone);
   const today = getZonedDate(input.now, input.timeZone);
   const getRoutinesOn = (date: string): RoutineState[] =>
-    getEntriesOnDate(input.entries, date).map((entry) => getRoutineState(entry, input.manualStarts));
+    getEntriesOnDate(input.entries, date).map((entry) => getCachedRoutineState(entry, input.manualStarts));
   const dayRoutines = getRoutinesOn(today);
   const overnightRoutines = getRoutinesOn(shiftDate(today, -1)).filter((routine) =>
     isActiveSinceItsDate(routine, input),

@@ -1,11 +1,14 @@
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SymbolImage } from '@/components/ui/SymbolImage';
-import { FALLBACK_SYMBOL_ID, isActionSymbol } from '@/utils/symbols';
+import { isActionSymbol } from '@/utils/symbols';
 
 import { usePhotoUri } from './usePhotoUri';
+
+/** Only a reward's symbol_id can be null. */
+const DEFAULT_REWARD_SYMBOL_ID = 'star';
 
 /** The picture fields of a card or a reward. */
 export interface PictureSource {
@@ -40,11 +43,11 @@ function PhotoPicture({ imageId, fallback }: { imageId: string; fallback: ReactN
 }
 
 /** Fills its parent with the photo, or with the symbol while there is no usable photo. */
-export function Picture({ source }: { source: PictureSource }): ReactNode {
-  const symbol = <SymbolPicture symbolId={source.symbol_id ?? FALLBACK_SYMBOL_ID} />;
+export const Picture = memo(function Picture({ source }: { source: PictureSource }): ReactNode {
+  const symbol = <SymbolPicture symbolId={source.symbol_id ?? DEFAULT_REWARD_SYMBOL_ID} />;
   if (source.image_id === null) return symbol;
   return <PhotoPicture key={source.image_id} imageId={source.image_id} fallback={symbol} />;
-}
+});
 
 const styles = StyleSheet.create({
   centered: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },

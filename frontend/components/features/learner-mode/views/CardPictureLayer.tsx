@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   interpolate,
@@ -32,6 +32,8 @@ interface CardPictureLayerProps {
 /** A card's large picture. The next card's is mounted invisibly, so that a photo is decoded before it is needed. */
 export function CardPictureLayer({ source, relativeIndex, tileTransform }: CardPictureLayerProps): ReactNode {
   const isMotionReduced = useReducedMotion();
+  // Defers the invisible picture until after the frame that shows the new card.
+  const isPictureMounted = useDeferredValue(true, relativeIndex === 0);
   const position = useSharedValue(relativeIndex);
   const { translateX, translateY, scale } = tileTransform;
 
@@ -53,7 +55,7 @@ export function CardPictureLayer({ source, relativeIndex, tileTransform }: CardP
 
   return (
     <Animated.View aria-hidden style={[styles.layer, { zIndex: 1 - relativeIndex }, animatedStyle]}>
-      <Picture source={source} />
+      {isPictureMounted && <Picture source={source} />}
     </Animated.View>
   );
 }
