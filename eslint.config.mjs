@@ -3,21 +3,49 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'frontend/test/**', 'e2e/**'];
-const DEVELOPMENT_DIRECTORIES = ['dev', 'test'];
+const PRIMITIVE_DIRECTORIES = ['components/ui', 'components/layout', 'components/navigation'];
+/** A feature imports only the features listed after it. */
+const FEATURE_DIRECTORIES = [
+  'app-shell',
+  'learner-mode',
+  'learner-phone',
+  'progress',
+  'routines',
+  'schedule',
+  'settings',
+  'account',
+  'members',
+  'device-link',
+  'pin',
+  'alerts',
+  'pictures',
+  'learners',
+  'auth',
+  'about',
+  'access-codes',
+  'requests',
+].map((name) => `components/features/${name}`);
 
-/** Forbids `files` from importing the given directories of frontend/, except for their types. */
-function forbidImports(files, directories) {
-  const group = [...directories, ...DEVELOPMENT_DIRECTORIES].flatMap((name) => [
-    `@/${name}/**`,
-    `**/../${name}/**`,
-    `./${name}/**`,
-  ]);
+/** Builds a zone of import/no-restricted-paths. It exempts the generated API module, for its types. */
+function forbidImports(importers, directories) {
   return {
-    files,
-    ignores: [...TEST_FILES, 'frontend/dev/**'],
-    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [{ group, allowTypeImports: true }] }] },
+    target: importers,
+    from: directories.map((directory) => `${directory}/**`),
+    except: ['**/services/api/generated.ts'],
   };
 }
+
+const IMPORT_ZONES = [
+  forbidImports(['.'], ['dev', 'test', 'app']),
+  forbidImports(['hooks'], ['components']),
+  forbidImports(['store'], ['components', 'hooks']),
+  forbidImports(['services'], ['components/features', 'store']),
+  forbidImports(PRIMITIVE_DIRECTORIES, ['components/features', 'store', 'services']),
+  forbidImports(['constants', 'utils'], ['components', 'hooks', 'store', 'services']),
+  ...FEATURE_DIRECTORIES.slice(1).map((feature, index) =>
+    forbidImports([feature], FEATURE_DIRECTORIES.slice(0, index + 1)),
+  ),
+];
 
 export default defineConfig(
   globalIgnores(['backend', '**/dist', '**/.expo', '**/*generated.ts', '**/expo-env.d.ts', 'test-results']),
@@ -64,11 +92,20 @@ export default defineConfig(
   },
   // Playwright names its fixture callback `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
-  forbidImports(['frontend/**/*.{ts,tsx}'], ['app']),
-  forbidImports(['frontend/store/**'], ['app', 'components']),
-  forbidImports(['frontend/services/**'], ['app', 'components/features', 'store']),
-  forbidImports(
-    ['frontend/{constants,utils}/**', 'frontend/components/{ui,layout,navigation}/**'],
-    ['app', 'components/features', 'store', 'services'],
-  ),
+  {
+    files: ['frontend/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'frontend/dev/**'],
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: `${import.meta.dirname}/frontend`, zones: IMPORT_ZONES }],
+    },
+  },
+  {
+    files: [...PRIMITIVE_DIRECTORIES, 'constants', 'utils'].map((directory) => `frontend/${directory}/**`),
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['**/api/generated'], allowTypeImports: true }] },
+      ],
+    },
+  },
 );
