@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { radius, sizes, spacing } from '@/constants/layout';
 import { springConfig } from '@/constants/motion';
 import { createStyleHook } from '@/hooks/useColors';
+import { useTapThroughGuard } from '@/hooks/useTapThroughGuard';
 
 import { contentStyles } from './contentStyles';
 
@@ -33,6 +34,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, isFullHeight = false, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const backdropHandlers = useTapThroughGuard(() => onClose());
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -62,7 +64,7 @@ export function Sheet({ title, onClose, footer, isFullHeight = false, children }
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.backdrop, { paddingTop: insets.top + spacing.gap }]}
         >
-          <Pressable accessible={false} tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+          <Pressable accessible={false} tabIndex={-1} {...backdropHandlers} style={StyleSheet.absoluteFill} />
           <Animated.View
             onAccessibilityEscape={onClose}
             style={[styles.panel, isFullHeight && styles.fill, { paddingBottom: insets.bottom }, offsetStyle]}

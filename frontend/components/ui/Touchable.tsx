@@ -1,17 +1,22 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+import { useTapThroughGuard } from '@/hooks/useTapThroughGuard';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
   'aria-label': string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a labelled button with pressed and disabled states. */
-export function Touchable({ style, ...props }: TouchableProps): ReactNode {
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
+  const pressHandlers = useTapThroughGuard(onPress);
+  const isDimmed = props.disabled && !props['aria-busy'];
   return (
     <Pressable
       role="button"
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
+      {...pressHandlers}
       {...props}
     />
   );
