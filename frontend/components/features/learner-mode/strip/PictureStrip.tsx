@@ -8,7 +8,7 @@ import { createStyleHook } from '@/hooks/useColors';
 
 import { getCurrentTileSize, getStripOffset, STRIP_GAP, STRIP_PADDING } from './stripGeometry';
 
-export interface StripItem {
+interface StripItem {
   id: string;
   source: PictureSource;
   label: string;

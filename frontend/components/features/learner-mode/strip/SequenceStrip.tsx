@@ -5,12 +5,13 @@ import { PictureTile } from '@/components/features/pictures/PictureTile';
 
 import { PictureStrip } from './PictureStrip';
 import { isRewardSet, type RoutineState } from '../routineState';
+import { getSequenceLayout } from './sequenceLayout';
 import { STRIP_GAP } from './stripGeometry';
 import { useLearnerLayout } from '../useLearnerLayout';
 
 /** A routine's cards in order. Until the routine is finished, its reward is pinned at the end. */
 export function SequenceStrip({ routine }: { routine: RoutineState }): ReactNode {
-  const { tileSize } = useLearnerLayout();
+  const { tileSize } = getSequenceLayout(routine, useLearnerLayout());
   const { reward } = routine.entry.snapshot;
   const isFinished = routine.finishingCompletion !== null;
   const items = routine.cards.map(({ card, completion }) => ({

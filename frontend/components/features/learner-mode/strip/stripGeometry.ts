@@ -14,6 +14,17 @@ export function getCurrentTileSize(tileSize: number): number {
   return Math.round(tileSize * CURRENT_TILE_SCALE);
 }
 
+/**
+ * Returns the tile size for a row of `tileCount` tiles, one of them current. A row that overflows ends on
+ * half a tile: one that ends between two tiles would look complete.
+ */
+export function getFittedTileSize(tileCount: number, rowWidth: number, maxTileSize: number): number {
+  if ((tileCount - 1) * (maxTileSize + STRIP_GAP) + getCurrentTileSize(maxTileSize) <= rowWidth) return maxTileSize;
+  const partialTileCount = CURRENT_TILE_SCALE - 1 + 0.5;
+  const wholeTileCount = Math.ceil((rowWidth - partialTileCount * maxTileSize) / (maxTileSize + STRIP_GAP));
+  return Math.floor((rowWidth - wholeTileCount * STRIP_GAP) / (wholeTileCount + partialTileCount));
+}
+
 /** Returns the scroll offset that shows the previous tile, the current one and as many upcoming ones as fit. */
 export function getStripOffset({ itemCount, currentIndex, tileSize, viewportWidth }: StripLayout): number {
   const contentWidth = (itemCount - 1) * (tileSize + STRIP_GAP) + getCurrentTileSize(tileSize) + STRIP_PADDING;

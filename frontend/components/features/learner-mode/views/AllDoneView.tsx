@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PictureTile } from '@/components/features/pictures/PictureTile';
@@ -11,6 +11,9 @@ import { SpokenMessage } from './SpokenMessage';
 import { DayStrip } from '../strip/DayStrip';
 import { useLearnerLayout } from '../useLearnerLayout';
 
+/** The half shows that the list scrolls. */
+const MAX_VISIBLE_REWARD_COUNT = 2.5;
+
 interface AllDoneViewProps {
   dayRoutines: RoutineState[];
   speechRate: number | null;
@@ -18,10 +21,12 @@ interface AllDoneViewProps {
 
 /** The end of the day, with the rewards that were earned. */
 export function AllDoneView({ dayRoutines, speechRate }: AllDoneViewProps): ReactNode {
-  const { tileSize } = useLearnerLayout();
+  const { tileSize, contentWidth } = useLearnerLayout();
+  const [listWidth, setListWidth] = useState(contentWidth);
   const rewardedEntries = dayRoutines
     .filter(({ entry, finishingCompletion }) => finishingCompletion !== null && isRewardSet(entry.snapshot.reward))
     .map(({ entry }) => entry);
+  const rewardWidth = listWidth / Math.min(rewardedEntries.length, MAX_VISIBLE_REWARD_COUNT) - spacing.small;
 
   return (
     <>
@@ -38,11 +43,12 @@ export function AllDoneView({ dayRoutines, speechRate }: AllDoneViewProps): Reac
             aria-label="Today’s rewards"
             tabIndex={0}
             showsHorizontalScrollIndicator={false}
+            onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}
             style={styles.rewardList}
             contentContainerStyle={styles.rewards}
           >
             {rewardedEntries.map(({ id, snapshot: { reward } }) => (
-              <View key={id} style={[styles.reward, { width: tileSize * 1.9 }]}>
+              <View key={id} style={[styles.reward, { width: rewardWidth }]}>
                 <PictureTile source={reward} size={tileSize * 1.5} variant="reward" />
                 <Text variant="label" isCentered maxFontSizeMultiplier={1.4}>
                   {reward.text}

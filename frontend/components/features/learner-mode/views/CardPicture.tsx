@@ -6,25 +6,22 @@ import { radius, sizes, spacing } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useColors';
 
 import { CardPictureLayer, type TileTransform } from './CardPictureLayer';
-import { isRewardSet, type RoutineState } from '../routineState';
-import { getCurrentTileSize, getPreviousTileCenter, STRIP_GAP, STRIP_PADDING } from '../strip/stripGeometry';
+import type { RoutineState } from '../routineState';
+import { getSequenceLayout } from '../strip/sequenceLayout';
+import { getCurrentTileSize, getPreviousTileCenter, STRIP_PADDING } from '../strip/stripGeometry';
 import { useLearnerLayout, type LearnerLayout } from '../useLearnerLayout';
 
 /** The picture is inset by `gap` in the card, and the card is `gap` below the strip. */
 function getTileTransform(
   routine: RoutineState,
-  { tileSize, gap, contentWidth }: LearnerLayout,
+  layout: LearnerLayout,
   picture: { width: number; height: number },
 ): TileTransform {
-  const rewardWidth = isRewardSet(routine.entry.snapshot.reward) ? tileSize + STRIP_GAP : 0;
-  const tileCenter = getPreviousTileCenter({
-    itemCount: routine.totalCount,
-    currentIndex: routine.currentCardIndex,
-    tileSize,
-    viewportWidth: contentWidth - rewardWidth,
-  });
+  const stripLayout = getSequenceLayout(routine, layout);
+  const { gap } = layout;
+  const { tileSize } = stripLayout;
   return {
-    translateX: tileCenter - gap - picture.width / 2,
+    translateX: getPreviousTileCenter(stripLayout) - gap - picture.width / 2,
     translateY: -(picture.height / 2 + 2 * gap + STRIP_PADDING + getCurrentTileSize(tileSize) / 2),
     scale: tileSize / Math.max(tileSize, Math.min(picture.width, picture.height)),
   };
