@@ -1,6 +1,6 @@
 import { symbolArtwork, symbolCategories } from '@/assets/symbols.generated';
 
-export const FALLBACK_SYMBOL_ID = 'star';
+export const FALLBACK_SYMBOL_ID = 'do-next-step';
 
 const artworkBySymbolId = new Map(Object.entries(symbolArtwork));
 const actionSymbolIds = new Set(

@@ -1,10 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { AppProviders } from '@/components/features/app-shell/AppProviders';
-import { createTestStore } from '@/test/createTestStore';
 import { buildCards } from '@/test/factories';
 import { createFakeAdapters } from '@/test/fakeAdapters';
-import { advanceTime } from '@/test/renderApp';
+import { renderWithProviders } from '@/test/renderApp';
 
 import { Picture } from './Picture';
 import { PictureRow } from './PictureRow';
@@ -12,20 +10,14 @@ import { PictureRow } from './PictureRow';
 const HIDDEN = { includeHiddenElements: true };
 const PHOTO_SOURCE = { symbol_id: 'wash-face', image_id: 'image-1' };
 
-async function renderWithStore(element, adapters = createFakeAdapters()) {
-  const { store } = await createTestStore({ adapters });
-  render(
-    <AppProviders store={store} adapters={adapters}>
-      {element}
-    </AppProviders>,
-  );
-  await advanceTime();
-}
-
 describe('Picture', () => {
-  it.each(['from-a-newer-catalog', 'constructor', null])('draws the star for the symbol ID %s', (symbolId) => {
+  it.each([
+    ['do-next-step', 'from-a-newer-catalog'],
+    ['do-next-step', 'constructor'],
+    ['star', null],
+  ])('draws %s for the symbol ID %s', (expectedSymbolId, symbolId) => {
     const getPaths = () => screen.UNSAFE_root.findAll(({ type }) => type === 'RNSVGPath').map(({ props }) => props.d);
-    render(<Picture source={{ symbol_id: 'star', image_id: null }} />);
+    render(<Picture source={{ symbol_id: expectedSymbolId, image_id: null }} />);
     const expectedPaths = getPaths();
 
     screen.rerender(<Picture source={{ symbol_id: symbolId, image_id: null }} />);
@@ -35,7 +27,7 @@ describe('Picture', () => {
   });
 
   it('shows a downloaded photo', async () => {
-    await renderWithStore(<Picture source={PHOTO_SOURCE} />);
+    await renderWithProviders(<Picture source={PHOTO_SOURCE} />);
 
     expect(screen.getByTestId('photo').props.source).toEqual([{ uri: 'file:///image-1.jpg' }]);
   });
@@ -44,13 +36,13 @@ describe('Picture', () => {
     const adapters = createFakeAdapters();
     adapters.imageFiles.downloadImage.mockRejectedValue(new Error('status 404'));
 
-    await renderWithStore(<Picture source={PHOTO_SOURCE} />, adapters);
+    await renderWithProviders(<Picture source={PHOTO_SOURCE} />, { adapters });
 
     expect(screen.getByTestId('symbol-wash-face', HIDDEN)).toBeOnTheScreen();
   });
 
   it('shows the symbol when the photo cannot be decoded', async () => {
-    await renderWithStore(<Picture source={PHOTO_SOURCE} />);
+    await renderWithProviders(<Picture source={PHOTO_SOURCE} />);
 
     fireEvent(screen.getByTestId('photo'), 'error', { nativeEvent: { error: 'decoding failed' } });
 

@@ -57,6 +57,12 @@ describe('editing cards', () => {
     expect(screen.getByText('Saved.')).toBeOnTheScreen();
   });
 
+  it('marks a card that has the generic picture', async () => {
+    await renderRoutineEditor(buildRoutine({ cards: buildCards(['顔を洗う'], { symbol_id: 'do-next-step' }) }));
+
+    expect(getCardLabels()).toEqual(['顔を洗う, Choose a picture']);
+  });
+
   it('opens an invalid card instead of saving', async () => {
     const { server } = await renderRoutineEditor();
     await editCardText(2, 'a'.repeat(31));

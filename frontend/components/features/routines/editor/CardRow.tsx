@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, sizes, spacing } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useColors';
 import type { Card } from '@/services/api/generated';
+import { FALLBACK_SYMBOL_ID } from '@/utils/symbols';
 import { countCodePoints } from '@/utils/text';
 
 import { BadgeList, type BadgeItem } from '../BadgeList';
@@ -30,11 +31,16 @@ interface CardRowProps {
   onMove: (fromIndex: number, toIndex: number) => void;
 }
 
+function hasGenericPicture({ text, symbol_id, image_id }: Card): boolean {
+  return text.trim() !== '' && symbol_id === FALLBACK_SYMBOL_ID && image_id === null;
+}
+
 function getBadges({ card, isPendingBadgeVisible, remoteChange }: CardRowProps): BadgeItem[] {
   const badges: BadgeItem[] = [];
   if (remoteChange) badges.push({ label: remoteChange === 'added' ? 'New' : 'Changed', tone: 'info' });
   if (isPendingBadgeVisible) badges.push({ label: 'Pending', tone: 'warning' });
   if (hasMultipleActions(card.text)) badges.push({ label: 'Two actions?', tone: 'warning' });
+  if (hasGenericPicture(card)) badges.push({ label: 'Choose a picture', tone: 'warning' });
   if (countCodePoints(card.text.trim()) > MAX_LENGTHS.card) badges.push({ label: 'Too long', tone: 'error' });
   return badges;
 }
