@@ -81,7 +81,7 @@ test('the read-only home of a linked phone', async ({ page, caregiver }) => {
   await linkPhone(page, caregiver, learner.id);
   await openPinPad(page);
   await enterPin(page);
-  await expectHeading(page, 'Nothing planned today');
+  await expectHeading(page, 'Nothing planned for today');
   await captureScreen(page, 'linked-home/empty');
 
   await caregiver.checkCards(await caregiver.scheduleRoutine(learner.id, {}, { start_time: '07:00' }), 2);

@@ -21,7 +21,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / font.fontSize)}
-      style={[font, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      style={[font, { color: colors[color], textAlign: isCentered ? 'center' : 'left' }, style]}
       {...props}
     />
   );

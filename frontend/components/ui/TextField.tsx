@@ -1,8 +1,9 @@
-import { useEffect, useState, type ReactNode, type Ref } from 'react';
-import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/layout';
 import { typography } from '@/constants/typography';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStyleHook, useColors } from '@/hooks/useColors';
 import { countCodePoints } from '@/utils/text';
 
@@ -43,10 +44,7 @@ export function TextField({
   const hasError = error !== undefined;
   const message = error ?? hint;
 
-  // Neither VoiceOver nor TalkBack announces the alert role when a view appears.
-  useEffect(() => {
-    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -87,7 +85,7 @@ export function TextField({
           role={hasError ? 'alert' : undefined}
           variant="caption"
           color={hasError ? 'accent' : 'textSecondary'}
-          style={styles.inset}
+          style={[styles.inset, styles.message]}
         >
           {message}
         </Text>
@@ -101,6 +99,7 @@ const BORDER_WIDTH = 2;
 const useStyles = createStyleHook((colors) => ({
   field: { gap: spacing.small },
   inset: { paddingHorizontal: spacing.tiny },
+  message: { marginTop: -2, marginBottom: 6 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

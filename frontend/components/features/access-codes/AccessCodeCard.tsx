@@ -47,7 +47,7 @@ export function AccessCodeCard({ label, code, children }: AccessCodeCardProps): 
 const useStyles = createStyleHook((colors) => ({
   card: { alignItems: 'center', paddingHorizontal: spacing.small, paddingVertical: spacing.screen },
   groups: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 16 },
-  group: { letterSpacing: 3 },
+  group: { letterSpacing: 1.5 },
   skeletonGroup: {
     width: 104,
     height: typography.title.lineHeight,

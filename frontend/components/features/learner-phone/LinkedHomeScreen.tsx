@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectLinkedSchedule, selectLocalEntries } from '@/store/selectors';
 import type { CachedSchedule } from '@/store/slices/schedulesSlice';
 import { requestScheduleSync } from '@/store/thunks/learners';
-import { formatDate } from '@/utils/dates';
+import { formatDate, LONG_DATE_PATTERN } from '@/utils/dates';
 import { getEntriesOnDate } from '@/utils/progress';
 
 import { MemberSignInSheet } from './MemberSignInSheet';
@@ -40,7 +40,7 @@ function LinkedHome({ schedule: { learner, windowEnd } }: { schedule: CachedSche
           Today
         </Text>
         <Text variant="rowLight" color="textSecondary">
-          {formatDate(today, 'EEEE, MMMM d')}
+          {formatDate(today, LONG_DATE_PATTERN)}
         </Text>
       </View>
       <StartLearnerModeButton learner={learner} />
@@ -57,8 +57,8 @@ function LinkedHome({ schedule: { learner, windowEnd } }: { schedule: CachedSche
     ) : (
       <EmptyState
         symbolId="sun"
-        title="Nothing planned today"
-        message="Add a routine on your own phone, or sign in here. It will appear by itself."
+        title="Nothing planned for today"
+        message="Routines that you schedule on your own phone appear here."
       />
     );
 

@@ -24,6 +24,15 @@ describe('LearnerListScreen', () => {
     expect(getPathname()).toBe(expectedPath);
   });
 
+  it('sorts the learners by nickname', async () => {
+    const learners = ['Zed', 'Émile', 'amy'].map((nickname) => buildLearnerSummary({ id: nickname, nickname }));
+
+    await renderApp('/learners', { handlers: { 'GET /learners': learners } });
+
+    const nicknames = screen.getAllByText(/^(Zed|Émile|amy)$/).map(({ props }) => props.children);
+    expect(nicknames).toEqual(['amy', 'Émile', 'Zed']);
+  });
+
   it('loads the list on retry', async () => {
     const { server } = await renderApp('/learners', {
       handlers: { 'GET /learners': new ErrorResponse(500, 'server_error') },

@@ -1,5 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 
 import { AccessCodeCard } from '@/components/features/access-codes/AccessCodeCard';
 import { formatCode } from '@/components/features/access-codes/accessCodes';
@@ -8,6 +7,7 @@ import { useLearner } from '@/components/features/learners/useLearner';
 import { QueryPlaceholder } from '@/components/features/requests/QueryPlaceholder';
 import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
+import { CopyButton } from '@/components/ui/CopyButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
@@ -20,7 +20,6 @@ import { formatInvitation, formatInviteLifetime } from './memberTexts';
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { learner } = useLearner();
   const { dialogs } = useAdapters();
-  const [isCopied, setIsCopied] = useState(false);
   const [createInvite, { data: invite, error, isLoading }] = useCreateInviteMutation();
   const issueCode = useCallback(
     () => void createInvite({ issueCodeRequest: { learner_id: learner.id } }),
@@ -32,10 +31,6 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   useEffect(issueCode, [issueCode]);
 
-  async function copyCode({ code }: IssuedCode): Promise<void> {
-    setIsCopied(await setStringAsync(formatCode(code)));
-  }
-
   return (
     <Sheet title="Invite a member" onClose={onClose}>
       {error ? (
@@ -46,7 +41,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
             <ExpiryLabel text={invite ? `Works once, for ${formatInviteLifetime(invite)}` : 'Getting a code…'} />
           </AccessCodeCard>
           <Text variant="caption" color="textSecondary" isCentered>
-            {`They sign in to Pictostep and tap “Join by code”. Whoever uses it can see and edit ${learner.nickname}’s routines.`}
+            {`They sign in and tap “Join by code”. Anyone with this code can see and edit ${learner.nickname}’s routines.`}
           </Text>
           {sharing.error && <Notice tone="error" message="Sharing didn’t open. Copy the code instead." />}
           <Button
@@ -55,13 +50,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
             isDisabled={!invite}
             onPress={() => invite && sharing.runAction(invite)}
           />
-          <Button
-            label={isCopied ? 'Copied' : 'Copy code'}
-            variant="secondary"
-            icon={isCopied ? 'checkmark' : 'copy-outline'}
-            isDisabled={!invite}
-            onPress={() => invite && copyCode(invite)}
-          />
+          <CopyButton label="Copy code" text={invite ? formatCode(invite.code) : ''} />
         </>
       )}
     </Sheet>

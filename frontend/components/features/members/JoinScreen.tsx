@@ -28,7 +28,7 @@ export function JoinScreen(): ReactNode {
         expiredHint="Check each character, or ask for a new invite. A code works once, for 48 hours."
         onSubmit={joinLearner}
       />
-      <SectionTitle>No code yet? Ask one of the members to</SectionTitle>
+      <SectionTitle>No code yet? Ask a caregiver to do this</SectionTitle>
       <NumberedSteps steps={STEPS} />
     </AuthScreen>
   );

@@ -67,7 +67,7 @@ export function MembersScreen(): ReactNode {
         {currentMember?.role === 'co' && (
           <RowGroup>
             <Row
-              icon="exit-outline"
+              icon="exit"
               label={`Leave ${learner.nickname}’s team`}
               isDestructive
               isDisabled={removal.isRunning}

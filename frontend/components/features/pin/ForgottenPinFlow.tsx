@@ -1,10 +1,9 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
+import { AuthScreen } from '@/components/features/auth/AuthScreen';
 import { CredentialsSignIn } from '@/components/features/auth/forms/CredentialsSignIn';
-import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import type { Session } from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
@@ -51,12 +50,12 @@ export function ForgottenPinFlow({ learnerId, onClose }: ForgottenPinFlowProps):
     );
   }
   return (
-    <ScrollScreen header={<ScreenHeader dismissal="close" onDismiss={onClose} />}>
-      <Text role="heading" variant="heading">
-        Forgot the code?
-      </Text>
-      <Text color="textSecondary">Sign in as one of this learner’s caregivers. Then you can choose a new code.</Text>
+    <AuthScreen
+      title="Forgot the code?"
+      description="Sign in as one of this learner’s caregivers. Then you can choose a new code."
+      header={<ScreenHeader dismissal="close" onDismiss={onClose} />}
+    >
       <CredentialsSignIn onSignedIn={verifyMembership} />
-    </ScrollScreen>
+    </AuthScreen>
   );
 }

@@ -43,6 +43,7 @@ export function SetPinFlow({ learnerId, isReplacement, footer, onSaved, onClose 
   return (
     <PinPad
       title="Enter the code again"
+      hint="To leave learner mode, hold the lock in the corner."
       error={confirmation.error ? getErrorMessage(confirmation.error) : undefined}
       isLoading={confirmation.isRunning}
       footer={footer}

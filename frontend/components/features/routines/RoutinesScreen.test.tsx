@@ -50,7 +50,7 @@ describe('RoutinesScreen', () => {
     const { getPathname } = await renderRoutines();
 
     await pressButton('Options for Good morning');
-    await pressButton('Edit');
+    await pressButton('Edit routine');
 
     expect(getPathname()).toBe(EDITOR_PATH);
   });

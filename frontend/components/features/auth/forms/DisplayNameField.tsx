@@ -11,7 +11,7 @@ export function DisplayNameField<Values extends FieldValues>(
   return (
     <FormTextField
       label="Your name"
-      hint="People you share a learner with see this."
+      hint="Other caregivers see this name."
       characterLimit={DISPLAY_NAME_MAX_LENGTH}
       autoComplete="name"
       autoCapitalize="words"

@@ -7,9 +7,9 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import type { PiiMatch } from '@/utils/privacy';
 
 const rowPropsByKind: Record<PiiMatch['kind'], { description: string; icon: IconName }> = {
-  phone: { description: 'Looks like a phone number', icon: 'call-outline' },
-  email: { description: 'Looks like an email address', icon: 'mail-outline' },
-  address: { description: 'Looks like an address', icon: 'location-outline' },
+  phone: { description: 'Looks like a phone number', icon: 'call' },
+  email: { description: 'Looks like an email address', icon: 'mail' },
+  address: { description: 'Looks like an address', icon: 'location' },
 };
 
 export function PrivacyWarning({ matches }: { matches: PiiMatch[] }): ReactNode {

@@ -54,10 +54,10 @@ export function RoutineMenu({ routine, repeatRules, onEdit, onClose }: RoutineMe
         <Row
           label="Schedule"
           description={isWaitingForReview ? 'Stays hidden until you approve it' : undefined}
-          icon="calendar-outline"
+          icon="calendar"
           onPress={() => setIsScheduling(true)}
         />
-        <Row label="Edit" icon="pencil-outline" onPress={onEdit} />
+        <Row label={isWaitingForReview ? 'Review cards' : 'Edit routine'} icon="create" onPress={onEdit} />
       </RowGroup>
       <RowGroup>
         {repeatRules.map((rule) => (
@@ -65,7 +65,7 @@ export function RoutineMenu({ routine, repeatRules, onEdit, onClose }: RoutineMe
             key={rule.id}
             label="Stop repeating"
             description={formatScheduleSummary(rule)}
-            icon="stop-circle-outline"
+            icon="stop-circle"
             isDestructive
             isDisabled={removal.isRunning}
             onPress={() => removal.runAction('Stop repeating', () => stopRepeatRule({ id: rule.id }).unwrap())}
@@ -73,7 +73,7 @@ export function RoutineMenu({ routine, repeatRules, onEdit, onClose }: RoutineMe
         ))}
         <Row
           label="Archive"
-          icon="archive-outline"
+          icon="archive"
           isDestructive
           isDisabled={removal.isRunning}
           onPress={() => removal.runAction('Archive', () => archiveRoutine({ id }).unwrap())}

@@ -64,11 +64,11 @@ export function EntrySheet({ entry, onEditRoutine, onClose }: EntrySheetProps): 
       )}
       <RowGroup>
         {entry.routine_id !== undefined && (
-          <Row icon="create-outline" label={entry.snapshot ? 'Edit routine' : 'Review cards'} onPress={onEditRoutine} />
+          <Row icon="create" label={entry.snapshot ? 'Edit routine' : 'Review cards'} onPress={onEditRoutine} />
         )}
         {!isPast && (
           <Row
-            icon="trash-outline"
+            icon="trash"
             label={`Remove from ${formatInlineDate(entry.date, today)}`}
             isDestructive
             isDisabled={actions.isRunning}
@@ -77,7 +77,7 @@ export function EntrySheet({ entry, onEditRoutine, onClose }: EntrySheetProps): 
         )}
         {activeRuleId && (
           <Row
-            icon="stop-circle-outline"
+            icon="stop-circle"
             label="Stop repeating"
             isDestructive
             isDisabled={actions.isRunning}

@@ -78,7 +78,7 @@ export function ScheduleSheet({
       <TimeZoneNote />
       <RowGroup>
         <Row
-          icon="calendar-outline"
+          icon="calendar"
           label="Date"
           value={formatRelativeDate(date, today)}
           onPress={() => setIsPickerOpen(true)}

@@ -33,7 +33,7 @@ export function StartTimeRow({ startTime, isDisabled, onChange }: StartTimeRowPr
     <View style={styles.container}>
       <View style={styles.row}>
         <Row
-          icon="time-outline"
+          icon="time"
           label="Start time"
           value={formatStartTime(startTime)}
           trailing={startTime === null ? undefined : null}
