@@ -50,3 +50,10 @@ test('a full learner list', async ({ page, caregiver, server }) => {
   await expect(page.getByText('You’re offline')).toBeVisible();
   await captureScreen(page, 'learners/offline');
 });
+
+test('recovery from a render error', async ({ page, caregiver, server }) => {
+  await page.route(`${server.url}/learners`, (route) => route.fulfill({ json: [{ id: 'malformed-learner' }] }));
+  await signIn(page, caregiver);
+  await page.getByRole('button', { name: 'Open again' }).waitFor();
+  await captureScreen(page, 'recovery/render-error', ['small']);
+});

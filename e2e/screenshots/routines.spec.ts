@@ -4,12 +4,14 @@ import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { openLearnerHome, pressButton } from '../support/flows';
 import {
+  approveAndStart,
   choosePhoto,
   editCardText,
   fillNewRoutine,
   getCardButtons,
   openNewRoutine,
   openRoutineEditor,
+  ROTATED_PHOTO_PATH,
 } from '../support/routineFlows';
 import { openSeededLearner } from '../support/seed';
 
@@ -116,6 +118,21 @@ test('picture picker', async ({ page, caregiver }) => {
   await captureScreen(page, 'picture-picker/uploading');
   await (await upload).abort();
   await captureScreen(page, 'picture-picker/upload-error', ['small']);
+});
+
+test('photo card', async ({ page, caregiver }) => {
+  const learner = await caregiver.createLearner();
+  await openRoutineEditor(page, caregiver, await caregiver.createRoutine(learner.id, { isApproved: false }));
+  await getCardButtons(page).first().click();
+  await pressButton(page, 'Choose picture');
+  await captureScreen(page, 'picture-picker/over-card-sheet', ['large-text']);
+  await choosePhoto(page, ROTATED_PHOTO_PATH);
+  await expect(page.getByLabel('Search pictures')).toBeHidden();
+  await captureScreen(page, 'editor/photo-card');
+  await pressButton(page, 'Done');
+  await approveAndStart(page);
+  await page.waitForURL('/learner-mode');
+  await captureScreen(page, 'learner-mode/photo-card', ['small', 'tablet']);
 });
 
 test('concurrent edits', async ({ page, caregiver }) => {

@@ -12,21 +12,34 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 type Variant = Exclude<keyof typeof VIEWPORTS, 'phone'> | 'large-text';
 
+interface Fiber {
+  return: Fiber | null;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+}
+
 async function saveScreenshot(page: Page, name: string, variant: string) {
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
   await page.screenshot({ path: `screenshots/${name}.${variant}.png` });
 }
 
-/** Imitates the phone's text size setting, which react-native-web lacks, with the app's limits for titles and tabs. */
+/** Imitates the phone's text size setting, which react-native-web lacks. */
 function setFontScale(page: Page, fontScale: number) {
   return page.evaluate((requestedScale) => {
+    // react-native-web does not forward maxFontSizeMultiplier to the DOM, so it is read from the React tree.
+    function getMaxScale(fiber: Fiber | null): number {
+      if (!fiber) return Infinity;
+      if (fiber.memoizedProps?.allowFontScaling === false) return 1;
+      return fiber.memoizedProps?.maxFontSizeMultiplier ?? getMaxScale(fiber.return);
+    }
+
     const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"]')];
     for (const element of elements.filter((candidate) => getComputedStyle(candidate).fontFamily.includes('Inter'))) {
       if (element.dataset.unscaledStyle !== undefined) element.style.cssText = element.dataset.unscaledStyle;
       delete element.dataset.unscaledStyle;
       if (requestedScale === 1) continue;
       const { fontSize, lineHeight } = getComputedStyle(element);
-      const scale = Math.min(requestedScale, element.closest('[role="tab"]') ? 1.2 : 48 / parseFloat(fontSize));
+      const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))![1] as Fiber;
+      const scale = Math.min(requestedScale, getMaxScale(fiber));
       element.dataset.unscaledStyle = element.style.cssText;
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
       element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;

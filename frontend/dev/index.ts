@@ -7,12 +7,14 @@ import { Platform } from 'react-native';
 
 
 import { createBrowserAdapters } from './browser/browserAdapters';
+import { preserveModalRoles } from './browser/browserModals';
 import { addBrowserStyles } from './browser/browserStyles';
 
 const API_PORT = 8000;
 
 if (Platform.OS === 'web') {
   addBrowserStyles();
+  preserveModalRoles();
   registerApp({
     apiUrl: window.pictostepApiUrl ?? `http://${window.location.hostname}:${API_PORT}`,
     adapters: createBrowserAdapters(),
