@@ -5,7 +5,7 @@ import type * as z from 'zod/mini';
 import { formDraftDiscarded, formDraftSaved } from '@/store/slices/formDraftsSlice';
 import type { RootState } from '@/store/types';
 
-export interface FormDraft<Values> {
+interface FormDraft<Values> {
   /** The draft that was stored when the component mounted. */
   restoredValues: Values | undefined;
   saveDraft: (values: Values) => void;

@@ -1,17 +1,8 @@
 import { useAppDispatch } from '@/store/hooks';
-import { selectQueuedCompletions } from '@/store/selectors';
-import type { AppThunk } from '@/store/types';
+import { flushCompletionQueue } from '@/store/thunks/completions';
 import { formatCount } from '@/utils/text';
 
 import { useAdapters } from './useAdapters';
-
-/** Resolves to the number of completions that remain queued. */
-function flushCompletionQueue(): AppThunk<Promise<number>> {
-  return async (_dispatch, getState, { syncEngine }) => {
-    await syncEngine?.flushCompletionQueue();
-    return selectQueuedCompletions(getState()).length;
-  };
-}
 
 /**
  * Returns a function that uploads the completion queue and asks for confirmation if items remain.

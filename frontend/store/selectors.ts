@@ -7,7 +7,7 @@ import type { CachedSchedule } from './slices/schedulesSlice';
 import type { RootState } from './types';
 
 /** Which group of routes is mounted. */
-export type AppMode = 'signedOut' | 'learner' | 'linkedReadOnly' | 'linkedEditing' | 'securityReview' | 'caregiver';
+type AppMode = 'signedOut' | 'learner' | 'linkedReadOnly' | 'linkedEditing' | 'securityReview' | 'caregiver';
 
 export function selectAppMode({ session, credentials }: RootState): AppMode {
   if (session.lockedLearnerId !== null) return 'learner';
@@ -28,6 +28,10 @@ export function selectActiveToken({ credentials }: RootState): string | null {
 /** The account or device link that owns the stored data. */
 export function selectOwnerId({ session }: RootState): string | null {
   return session.linkedLearnerId ?? session.account?.id ?? null;
+}
+
+export function selectIsOnLinkedPhone({ session }: RootState): boolean {
+  return session.linkedLearnerId !== null;
 }
 
 export function selectIsOffline({ offline }: RootState): boolean {

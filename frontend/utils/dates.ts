@@ -4,6 +4,8 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
 
+export const LONG_DATE_PATTERN = 'EEEE, MMMM d';
+
 /** An ISO timestamp or epoch milliseconds. */
 type Instant = string | number;
 

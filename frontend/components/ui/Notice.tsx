@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 
 import { Icon, type IconName } from './Icon';
@@ -22,10 +23,7 @@ export function Notice({ message, title, tone = 'info', icon, actions }: NoticeP
   const { content, background, icon: defaultIcon } = tones[tone];
   const isError = tone === 'error';
 
-  // VoiceOver does not announce the alert role when a view appears.
-  useEffect(() => {
-    if (isError) AccessibilityInfo.announceForAccessibility(message);
-  }, [isError, message]);
+  useAnnouncement(isError ? message : undefined);
 
   return (
     <View role={isError ? 'alert' : undefined} style={[styles.notice, { backgroundColor: colors[background] }]}>

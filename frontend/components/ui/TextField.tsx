@@ -74,7 +74,12 @@ export function TextField({
           {...inputProps}
         />
         {isCounterVisible && (
-          <Text variant="caption" color={isOverLimit ? 'accent' : 'textSecondary'} style={styles.counter}>
+          <Text
+            variant="caption"
+            color={isOverLimit ? 'accent' : 'textSecondary'}
+            maxFontSizeMultiplier={1.3}
+            style={styles.counter}
+          >
             {`${characterCount}/${characterLimit}`}
           </Text>
         )}

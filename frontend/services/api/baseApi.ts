@@ -8,6 +8,13 @@ export interface ApiTransport {
   sendRequest: (request: ApiRequest, endpointName: string) => Promise<ApiResult>;
 }
 
+/** The part of a query hook's result that loading, error and refresh states need. */
+export interface QueryStatus {
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => PromiseLike<unknown>;
+}
+
 const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = (request, { extra, endpoint }) =>
   (extra as ApiTransport).sendRequest(request, endpoint);
 

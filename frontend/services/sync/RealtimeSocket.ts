@@ -1,14 +1,14 @@
-export const HEARTBEAT_INTERVAL_MS = 20_000;
-export const RESPONSE_TIMEOUT_MS = 8000;
+const HEARTBEAT_INTERVAL_MS = 20_000;
+const RESPONSE_TIMEOUT_MS = 8000;
 const MIN_RECONNECT_DELAY_MS = 500;
-export const MAX_RECONNECT_DELAY_MS = 30_000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
 
 export interface ServerFrame {
   type: string;
   learner_id?: string;
 }
 
-export interface RealtimeSocketOptions {
+interface RealtimeSocketOptions {
   url: string;
   token: string;
   onFrame: (frame: ServerFrame) => void;

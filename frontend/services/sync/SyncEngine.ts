@@ -2,12 +2,12 @@ import { getRemainingHoldMs, MAX_BATCH_SIZE, type QueuedCompletion } from './com
 import { createSerialTask } from './createSerialTask';
 import { RealtimeSocket, type ServerFrame } from './RealtimeSocket';
 
-export const POLL_INTERVAL_MS = 10_000;
+const POLL_INTERVAL_MS = 10_000;
 /** Frames that arrive together, such as one `joined` per learner, cause one refetch. */
-export const REFETCH_DELAY_MS = 30;
+const REFETCH_DELAY_MS = 30;
 
 /** The engine's view of the app's state. Requests resolve to false when they should be retried. */
-export interface SyncHost {
+interface SyncHost {
   getQueuedCompletions: () => readonly QueuedCompletion[];
   uploadCompletions: (batch: QueuedCompletion[]) => Promise<boolean>;
   getCachedLearnerIds: () => readonly string[];

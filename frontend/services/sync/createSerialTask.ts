@@ -1,4 +1,4 @@
-export interface SerialTask {
+interface SerialTask {
   /** Runs the task now, or once more after the run in progress. Resolves when no run is left. */
   requestRun: () => Promise<void>;
   cancelRuns: () => void;

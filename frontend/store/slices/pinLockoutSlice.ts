@@ -4,7 +4,7 @@ import { localDataCleared } from '../actions';
 import { learnerModeUnlocked } from './sessionSlice';
 
 export const MAX_PIN_ATTEMPT_COUNT = 5;
-export const PIN_LOCKOUT_MS = 60_000;
+const PIN_LOCKOUT_MS = 60_000;
 
 export interface PinLockoutState {
   failedAttemptCount: number;

@@ -4,7 +4,7 @@ import { api } from '@/services/api/generated';
 import { UNDO_WINDOW_MS, type QueuedCompletion } from '@/services/sync/completionQueue';
 
 import { completionsAnswered } from '../actions';
-import { selectOwnerId } from '../selectors';
+import { selectOwnerId, selectQueuedCompletions } from '../selectors';
 import { completionHoldsReleased, completionQueued } from '../slices/completionQueueSlice';
 import type { AppThunk } from '../types';
 
@@ -41,6 +41,14 @@ export function checkCard({ entryId, cardId, isFinalCard }: CardCheck): AppThunk
 
 export function undoCheck(completion: QueuedCompletion): AppThunk {
   return queueCompletion({ ...completion, undone: true, heldUntil: 0 });
+}
+
+/** Resolves to the number of completions that remain queued. */
+export function flushCompletionQueue(): AppThunk<Promise<number>> {
+  return async (_dispatch, getState, { syncEngine }) => {
+    await syncEngine?.flushCompletionQueue();
+    return selectQueuedCompletions(getState()).length;
+  };
 }
 
 /** Uploads the queue without waiting for an undo window. */

@@ -9,7 +9,7 @@ import type { AppThunk } from '../types';
 import { endTemporarySession } from './session';
 
 /** Bounds the schedule cache, and keeps the PIN hashes within secure storage's 2 KB value size. */
-export const MAX_CACHED_LEARNER_COUNT = 10;
+const MAX_CACHED_LEARNER_COUNT = 10;
 
 export function requestScheduleSync(learnerId: string): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, services) => services.syncEngine?.syncSchedules([learnerId]);

@@ -1,10 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
 import { QueryPlaceholder } from '@/components/features/requests/QueryPlaceholder';
 import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
+import { CopyButton } from '@/components/ui/CopyButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { useAction } from '@/hooks/useAction';
@@ -13,18 +13,12 @@ import { useGetServerInfoQuery } from '@/services/api/generated';
 import { describeContact } from './privacyTexts';
 
 function ContactActions({ email }: { email: string }): ReactNode {
-  const [isCopied, setIsCopied] = useState(false);
   const mailApp = useAction(() => Linking.openURL(`mailto:${email}`));
   return (
     <>
       {mailApp.error && <Notice tone="error" message="This phone has no email app. Copy the address instead." />}
       <Button label="Write an email" icon="mail" onPress={mailApp.runAction} />
-      <Button
-        label={isCopied ? 'Copied' : 'Copy address'}
-        icon={isCopied ? 'checkmark' : 'copy-outline'}
-        variant="secondary"
-        onPress={() => setStringAsync(email).then(setIsCopied)}
-      />
+      <CopyButton label="Copy address" text={email} />
     </>
   );
 }

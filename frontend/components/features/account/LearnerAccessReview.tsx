@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { UnlinkPhoneRow } from '@/components/features/device-link/UnlinkPhoneRow';
 import { useUnlinkPhone } from '@/components/features/device-link/useUnlinkPhone';
 import { LearnerContext, useLearner } from '@/components/features/learners/useLearner';
 import { MemberCard } from '@/components/features/members/MemberCard';
@@ -49,13 +50,7 @@ function AccessList({ members }: { members: Member[] }): ReactNode {
             label="Learner phone"
             description={`Linked on ${formatDate(getZonedDate(device.linked_at, time_zone), 'MMM d, yyyy')}`}
           />
-          <Row
-            icon="unlink"
-            label="Unlink phone"
-            isDestructive
-            isDisabled={unlinking.isRunning}
-            onPress={unlinking.runAction}
-          />
+          <UnlinkPhoneRow action={unlinking} />
         </RowGroup>
       )}
       <ErrorNotice error={removal.error ?? unlinking.error} />

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useListNotificationsQuery } from '@/services/api/generated';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectAreAlertsOn } from '@/store/selectors';
@@ -13,13 +13,7 @@ export function AlertDelivery(): null {
   const { data: notifications } = useListNotificationsQuery(undefined, { refetchOnMountOrArgChange: true });
 
   // The permission can change in the system settings while the app is in the background.
-  useEffect(() => {
-    void dispatch(refreshNotificationPermission());
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') void dispatch(refreshNotificationPermission());
-    });
-    return () => subscription.remove();
-  }, [dispatch]);
+  useForegroundEffect(() => void dispatch(refreshNotificationPermission()));
 
   useEffect(() => {
     if (areAlertsOn) void dispatch(registerPushToken());

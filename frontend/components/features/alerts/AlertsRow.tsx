@@ -4,7 +4,7 @@ import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectAppMode, selectAreAlertsOn } from '@/store/selectors';
+import { selectAreAlertsOn, selectIsOnLinkedPhone } from '@/store/selectors';
 import { alertsToggled } from '@/store/slices/preferencesSlice';
 import { enableAlerts } from '@/store/thunks/notifications';
 
@@ -12,7 +12,7 @@ import { enableAlerts } from '@/store/thunks/notifications';
 export function AlertsRow(): ReactNode {
   const dispatch = useAppDispatch();
   const { dialogs } = useAdapters();
-  const isOnLinkedPhone = useAppSelector(selectAppMode) === 'linkedEditing';
+  const isOnLinkedPhone = useAppSelector(selectIsOnLinkedPhone);
   const isDenied = useAppSelector((state) => state.notifications.permission === 'denied');
   const areAlertsOn = useAppSelector(selectAreAlertsOn);
 

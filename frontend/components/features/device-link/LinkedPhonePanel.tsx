@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AlertsOffer } from '@/components/features/alerts/AlertsOffer';
 import { useLearner } from '@/components/features/learners/useLearner';
@@ -10,8 +10,9 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppSelector } from '@/store/hooks';
-import { selectAppMode } from '@/store/selectors';
+import { selectIsOnLinkedPhone } from '@/store/selectors';
 
 import { LinkedPhonePicture } from './PhonePictures';
 import { UnlinkPhoneRow } from './UnlinkPhoneRow';
@@ -22,12 +23,12 @@ const TITLE = 'Linked';
 
 export function LinkedPhonePanel({ onReplace }: { onReplace: () => void }): ReactNode {
   const { learner } = useLearner();
-  const isOnLinkedPhone = useAppSelector(selectAppMode) === 'linkedEditing';
+  const isOnLinkedPhone = useAppSelector(selectIsOnLinkedPhone);
   const syncStatus = useSyncStatus();
   const unlinking = useUnlinkPhone();
 
   // The panel can replace the code without any action on this phone.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(TITLE), []);
+  useAnnouncement(TITLE);
 
   return (
     <>

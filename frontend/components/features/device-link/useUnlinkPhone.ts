@@ -4,13 +4,13 @@ import { useAdapters } from '@/hooks/useAdapters';
 import { useUnsentChecksWarning } from '@/hooks/useUnsentChecksWarning';
 import { useUnlinkDeviceMutation } from '@/services/api/generated';
 import { useAppSelector } from '@/store/hooks';
-import { selectAppMode } from '@/store/selectors';
+import { selectIsOnLinkedPhone } from '@/store/selectors';
 
 /** Unlinks the open learner's phone after a confirmation. */
 export function useUnlinkPhone(): Action<[]> {
   const { learner } = useLearner();
   const { dialogs } = useAdapters();
-  const isOnLinkedPhone = useAppSelector(selectAppMode) === 'linkedEditing';
+  const isOnLinkedPhone = useAppSelector(selectIsOnLinkedPhone);
   const confirmUnsentChecks = useUnsentChecksWarning();
   const [unlinkDevice] = useUnlinkDeviceMutation();
 

@@ -5,17 +5,18 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useAction } from '@/hooks/useAction';
 import { useUnsentChecksWarning } from '@/hooks/useUnsentChecksWarning';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectIsOnLinkedPhone } from '@/store/selectors';
 import { clearSession, signOut } from '@/store/thunks/session';
 
 /** The PIN is gone with the learner, so leaving signs out: the account's other learners stay out of reach. */
 export function AccessRevokedScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const isLinkedPhone = useAppSelector((state) => state.session.linkedLearnerId !== null);
+  const isOnLinkedPhone = useAppSelector(selectIsOnLinkedPhone);
   const confirmUnsentChecks = useUnsentChecksWarning();
 
-  const exit = useAction(async () => {
+  const exitAction = useAction(async () => {
     if (!(await confirmUnsentChecks('Continue anyway'))) return;
-    if (isLinkedPhone) dispatch(clearSession());
+    if (isOnLinkedPhone) dispatch(clearSession());
     else await dispatch(signOut());
   });
 
@@ -23,9 +24,9 @@ export function AccessRevokedScreen(): ReactNode {
     <ScrollScreen>
       <EmptyState
         symbolId="ask-for-help"
-        title={isLinkedPhone ? 'This phone is no longer linked' : 'This phone no longer has access'}
+        title={isOnLinkedPhone ? 'This phone is no longer linked' : 'This phone no longer has access'}
         message="Ask a caregiver to set it up again."
-        action={{ label: 'Go to Welcome', isLoading: exit.isRunning, onPress: exit.runAction }}
+        action={{ label: 'Go to Welcome', isLoading: exitAction.isRunning, onPress: exitAction.runAction }}
       />
     </ScrollScreen>
   );

@@ -5,7 +5,7 @@ import { useToday } from '@/hooks/useToday';
 import { useAppSelector } from '@/store/hooks';
 import { selectLocalEntries } from '@/store/selectors';
 import type { CachedSchedule } from '@/store/slices/schedulesSlice';
-import { formatDate } from '@/utils/dates';
+import { formatDate, LONG_DATE_PATTERN } from '@/utils/dates';
 
 import { LearnerFrame } from './LearnerFrame';
 import { getLearnerView, type LearnerView } from './learnerView';
@@ -19,7 +19,7 @@ import { WaitingView } from './views/WaitingView';
 
 function getHeaderTexts(view: LearnerView, nickname: string, today: string): { title: string; subtitle: string } {
   if (view.kind !== 'card' && view.kind !== 'reward')
-    return { title: nickname, subtitle: formatDate(today, 'EEEE, MMMM d') };
+    return { title: nickname, subtitle: formatDate(today, LONG_DATE_PATTERN) };
   const { entry, doneCount, totalCount } = view.routine;
   const subtitle = view.kind === 'card' ? formatStepPosition(view.routine) : `${doneCount} of ${totalCount} done`;
   return { title: entry.snapshot.title, subtitle };

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { radius, sizes, spacing } from '@/constants/layout';
 import { createStyleHook, useColors } from '@/hooks/useColors';
 
-export const LOCK_HOLD_MS = 2000;
+const LOCK_HOLD_MS = 2000;
 const HINT_DURATION_MS = 1200;
 // The ring is wider than the button, so that it shows around a fingertip.
 const RING_SIZE = 60;

@@ -26,7 +26,7 @@ export type LearnerView = {
 
 type FinishedRoutine = RoutineState & { finishingCompletion: Completion };
 
-export interface LearnerViewInput extends LearnerActivityState {
+interface LearnerViewInput extends LearnerActivityState {
   now: number;
   timeZone: string;
   entries: readonly SyncEntry[];
@@ -56,20 +56,22 @@ function getMsSinceStartTime({ entry }: RoutineState, wallClock: string): number
   return Date.parse(`${wallClock}Z`) - Date.parse(`${entry.date}T${entry.start_time}Z`);
 }
 
-function hasStartTimeCome(routine: RoutineState, wallClock: string): boolean {
+function isStartTimeReached(routine: RoutineState, wallClock: string): boolean {
   return getMsSinceStartTime(routine, wallClock) >= 0;
 }
 
 function isDue(routine: RoutineState, wallClock: string): boolean {
-  return routine.entry.start_time === null || routine.lastActivityAt > 0 || hasStartTimeCome(routine, wallClock);
+  return routine.entry.start_time === null || routine.lastActivityAt > 0 || isStartTimeReached(routine, wallClock);
 }
 
-/** An unfinished morning must not block bedtime. */
+/** True when `routine` is more than OVERDUE_AFTER_MS late and a later start time has passed. */
 function isSuperseded(routine: RoutineState, dayRoutines: RoutineState[], wallClock: string): boolean {
   const elapsedMs = getMsSinceStartTime(routine, wallClock);
   return (
     elapsedMs > OVERDUE_AFTER_MS &&
-    dayRoutines.some((other) => hasStartTimeCome(other, wallClock) && getMsSinceStartTime(other, wallClock) < elapsedMs)
+    dayRoutines.some(
+      (other) => isStartTimeReached(other, wallClock) && getMsSinceStartTime(other, wallClock) < elapsedMs,
+    )
   );
 }
 
@@ -77,7 +79,7 @@ function hasBecomeDueSince(routine: RoutineState, instant: number, { now, timeZo
   const wallClock = getZonedDateTime(now, timeZone);
   if (!isDue(routine, wallClock)) return false;
   if (Math.max(routine.lastActivityAt, Date.parse(routine.entry.created_at)) > instant) return true;
-  return hasStartTimeCome(routine, wallClock) && !hasStartTimeCome(routine, getZonedDateTime(instant, timeZone));
+  return isStartTimeReached(routine, wallClock) && !isStartTimeReached(routine, getZonedDateTime(instant, timeZone));
 }
 
 function findOpenReward(routines: RoutineState[], input: LearnerViewInput): FinishedRoutine | undefined {

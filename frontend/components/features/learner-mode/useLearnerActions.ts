@@ -9,9 +9,9 @@ import { checkCard, undoCheck } from '@/store/thunks/completions';
 
 import type { RoutineState } from './routineState';
 
-export const PRESS_DEBOUNCE_MS = 700;
+const PRESS_DEBOUNCE_MS = 700;
 
-export interface LearnerActions {
+interface LearnerActions {
   completeCard: (routine: RoutineState, cardId: string) => void;
   dismissReward: (finishingCompletionId: string) => void;
   startRoutine: (entryId: string) => void;

@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import { useToday } from '@/hooks/useToday';
 import { useListLearnersQuery } from '@/services/api/generated';
-import { formatDate, getDeviceTimeZone } from '@/utils/dates';
+import { formatDate, getDeviceTimeZone, LONG_DATE_PATTERN } from '@/utils/dates';
 
 import { AddLearnerSheet } from './AddLearnerSheet';
 import { LearnerCard } from './LearnerCard';
@@ -47,7 +47,7 @@ export function LearnerListScreen(): ReactNode {
                 Learners
               </Text>
               <Text variant="rowLight" color="textSecondary">
-                {formatDate(today, 'EEEE, MMMM d')}
+                {formatDate(today, LONG_DATE_PATTERN)}
               </Text>
             </View>
             {learners && <OfflineNotice />}

@@ -2,17 +2,17 @@ import { createContext, useContext } from 'react';
 
 import type { Learner } from '@/services/api/generated';
 
-export interface OpenLearner {
+interface LearnerContextValue {
   learner: Learner;
   /** Today's date in the learner's time zone. */
   today: string;
 }
 
-export const LearnerContext = createContext<OpenLearner | null>(null);
+export const LearnerContext = createContext<LearnerContextValue | null>(null);
 
 /** Returns the learner of the enclosing `/learner/[learnerId]` route. */
-export function useLearner(): OpenLearner {
-  const openLearner = useContext(LearnerContext);
-  if (!openLearner) throw new Error('useLearner requires a LearnerContext provider');
-  return openLearner;
+export function useLearner(): LearnerContextValue {
+  const contextValue = useContext(LearnerContext);
+  if (!contextValue) throw new Error('useLearner requires a LearnerContext provider');
+  return contextValue;
 }

@@ -5,7 +5,7 @@ import { useAction, type Action } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useRemoveMemberMutation, type Member } from '@/services/api/generated';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectActiveAccount, selectAppMode } from '@/store/selectors';
+import { selectActiveAccount, selectIsOnLinkedPhone } from '@/store/selectors';
 import { endTemporarySession } from '@/store/thunks/session';
 
 import { getLeaveConfirmation, getRemovalConfirmation } from './memberTexts';
@@ -16,7 +16,7 @@ export function useMemberRemoval(): Action<[Member]> {
   const { learner } = useLearner();
   const { dialogs } = useAdapters();
   const accountId = useAppSelector(selectActiveAccount)?.id;
-  const isOnLinkedPhone = useAppSelector(selectAppMode) === 'linkedEditing';
+  const isOnLinkedPhone = useAppSelector(selectIsOnLinkedPhone);
   const [removeMember] = useRemoveMemberMutation();
 
   return useAction(async (member: Member) => {

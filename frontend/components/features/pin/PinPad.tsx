@@ -1,11 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStyleHook, useColors } from '@/hooks/useColors';
 import { PIN_LENGTH } from '@/utils/pin';
 
@@ -42,9 +43,7 @@ export function PinPad({
   const isCompact = useWindowDimensions().height < FULL_LAYOUT_MIN_HEIGHT;
   const [digits, setDigits] = useState('');
 
-  useEffect(() => {
-    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   function appendDigit(digit: string): void {
     const pin = digits + digit;
@@ -60,7 +59,7 @@ export function PinPad({
             <Icon name={icon} size={32} color="accent" />
           </View>
         )}
-        <Text role="heading" variant={isCompact ? 'subheading' : 'heading'} isCentered>
+        <Text role="heading" variant={isCompact ? 'subheading' : 'heading'} isCentered maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         <View accessible role="img" aria-label={`${digits.length} of ${PIN_LENGTH} digits entered`} style={styles.dots}>

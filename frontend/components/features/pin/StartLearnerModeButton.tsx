@@ -14,7 +14,7 @@ export function StartLearnerModeButton({ learner }: { learner: Pick<LearnerSetti
   const dispatch = useAppDispatch();
   const [isSettingPin, setIsSettingPin] = useState(false);
 
-  const entry = useAction(async () => {
+  const startAction = useAction(async () => {
     setIsSettingPin(false);
     await dispatch(ensurePinHash(learner.id));
     dispatch(enterLearnerMode(learner.id));
@@ -26,12 +26,12 @@ export function StartLearnerModeButton({ learner }: { learner: Pick<LearnerSetti
         label="Start learner mode"
         icon="play"
         variant="success"
-        isLoading={entry.isRunning}
-        onPress={learner.has_pin ? entry.runAction : () => setIsSettingPin(true)}
+        isLoading={startAction.isRunning}
+        onPress={learner.has_pin ? startAction.runAction : () => setIsSettingPin(true)}
       />
-      <ErrorNotice error={entry.error} />
+      <ErrorNotice error={startAction.error} />
       {isSettingPin && (
-        <SetPinModal learner={learner} onSaved={entry.runAction} onClose={() => setIsSettingPin(false)} />
+        <SetPinModal learner={learner} onSaved={startAction.runAction} onClose={() => setIsSettingPin(false)} />
       )}
     </>
   );

@@ -10,7 +10,7 @@ import { formatCount } from '@/utils/text';
 import { PinPad } from './PinPad';
 
 /** A learner who opened the pad by accident gets the cards back without reading anything. */
-export const PAD_IDLE_TIMEOUT_MS = 45_000;
+const PAD_IDLE_TIMEOUT_MS = 45_000;
 
 interface UnlockPadProps {
   learnerId: string;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LONG_DATE_PATTERN } from '@/components/features/schedule/scheduleText';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -9,7 +8,7 @@ import type { ColorName } from '@/constants/colors';
 import { radius, sizes } from '@/constants/layout';
 import { createStyleHook, useColors } from '@/hooks/useColors';
 import type { ProgressDay } from '@/services/api/generated';
-import { formatDate } from '@/utils/dates';
+import { formatDate, LONG_DATE_PATTERN } from '@/utils/dates';
 
 import { sumProgress } from './progressTotals';
 

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLearner } from '@/components/features/learners/useLearner';
-import { LONG_DATE_PATTERN } from '@/components/features/schedule/scheduleText';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import type { ProgressDay } from '@/services/api/generated';
-import { formatRelativeDate } from '@/utils/dates';
+import { formatRelativeDate, LONG_DATE_PATTERN } from '@/utils/dates';
 
 import { ProgressRoutineCard } from './ProgressRoutineCard';
 

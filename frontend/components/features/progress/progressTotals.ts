@@ -1,6 +1,6 @@
 import type { ProgressRoutine } from '@/services/api/generated';
 
-export interface ProgressTotals {
+interface ProgressTotals {
   doneCount: number;
   totalCount: number;
   rewardCount: number;

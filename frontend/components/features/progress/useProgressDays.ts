@@ -2,7 +2,8 @@ import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useLearner } from '@/components/features/learners/useLearner';
-import { selectLocalSchedule, type QueryStatus } from '@/components/features/schedule/entries/useDayEntries';
+import { selectLocalSchedule } from '@/components/features/schedule/entries/useDayEntries';
+import type { QueryStatus } from '@/services/api/baseApi';
 import { api, useGetProgressQuery, type ProgressDay } from '@/services/api/generated';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectQueuedCompletions } from '@/store/selectors';

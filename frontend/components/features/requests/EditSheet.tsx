@@ -2,18 +2,11 @@ import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { Sheet } from '@/components/layout/Sheet';
+import { DISCARD_CONFIRMATION } from '@/constants/confirmations';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { SubmitButton } from './SubmitButton';
-
-const DISCARD_CONFIRMATION = {
-  title: 'Discard your changes?',
-  message: 'They haven’t been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
 
 interface EditSheetProps<Values extends FieldValues> {
   title: string;

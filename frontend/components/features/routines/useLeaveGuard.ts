@@ -2,6 +2,7 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useNavigationContainerRef } from 'expo-router';
 import { useRef } from 'react';
 
+import { DISCARD_CONFIRMATION } from '@/constants/confirmations';
 import { useAction } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
 
@@ -13,14 +14,7 @@ export function useLeaveGuard(hasUnsavedInput: boolean, onDiscard: () => void): 
   const isLeavingAllowed = useRef(false);
 
   const confirmation = useAction(async (action: NavigationAction) => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: 'Discard your changes?',
-      message: 'They haven’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await dialogs.requestConfirmation(DISCARD_CONFIRMATION))) return;
     onDiscard();
     navigation.dispatch(action);
   });

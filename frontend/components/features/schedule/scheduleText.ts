@@ -8,8 +8,6 @@ export const REPEAT_PRESETS = [
   { label: 'Weekends', repeatDays: [6, 7] },
 ];
 
-export const LONG_DATE_PATTERN = 'EEEE, MMMM d';
-
 /** Returns a preset's label, a list such as "Mon, Wed", or an empty string for no days. */
 export function formatRepeatDays(repeatDays: readonly number[]): string {
   const weekdays = WEEKDAYS.filter(({ isoWeekday }) => repeatDays.includes(isoWeekday));

@@ -2,7 +2,7 @@ import { isSameCard } from '../editor/routineContent';
 import { hasReward } from '../reward';
 import type { NewRoutineValues } from './newRoutineForm';
 
-export interface RoutineExample extends Omit<NewRoutineValues, 'id'> {
+interface RoutineExample extends Omit<NewRoutineValues, 'id'> {
   symbolId: string;
 }
 

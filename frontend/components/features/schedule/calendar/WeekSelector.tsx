@@ -9,9 +9,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius } from '@/constants/layout';
 import { springConfig } from '@/constants/motion';
 import { createStyleHook } from '@/hooks/useColors';
-import { formatDate, shiftDate } from '@/utils/dates';
+import { formatDate, LONG_DATE_PATTERN, shiftDate } from '@/utils/dates';
 
-import { LONG_DATE_PATTERN } from '../scheduleText';
 import { DAYS_PER_WEEK, getWeekDates } from './weekdays';
 import { WeekRow } from './WeekRow';
 

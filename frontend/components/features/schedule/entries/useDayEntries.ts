@@ -2,17 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 
 import { useLearner } from '@/components/features/learners/useLearner';
+import type { QueryStatus } from '@/services/api/baseApi';
 import { useListScheduleQuery } from '@/services/api/generated';
 import { useAppSelector } from '@/store/hooks';
 import { selectCachedSchedule, selectIsOffline, selectQueuedCompletions } from '@/store/selectors';
 
 import { mergeDayEntries, type DayEntry, type LocalSchedule } from './dayEntries';
-
-export interface QueryStatus {
-  error?: unknown;
-  isFetching: boolean;
-  refetch: () => PromiseLike<unknown>;
-}
 
 export const selectLocalSchedule = createSelector(
   [selectCachedSchedule, selectQueuedCompletions, selectIsOffline],

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
 import { useAction, type Action } from '@/hooks/useAction';
+import type { QueryStatus } from '@/services/api/baseApi';
 import { api, useListPastRoutinesQuery, type PastRoutine, type PastRoutinePage } from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
-
-import type { QueryStatus } from '../entries/useDayEntries';
 
 interface PastRoutines {
   pastRoutines: PastRoutine[] | undefined;

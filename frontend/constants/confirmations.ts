@@ -1,0 +1,7 @@
+export const DISCARD_CONFIRMATION = {
+  title: 'Discard your changes?',
+  message: 'They haven’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
