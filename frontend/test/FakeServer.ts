@@ -2,7 +2,7 @@ import { AxiosError } from 'axios';
 
 import { createHttpClient } from '@/services/api/httpClient';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   route: string;
   params: Record<string, unknown>;
   body: any;
@@ -65,5 +65,9 @@ export class FakeServer {
 
   getRequests(route: string) {
     return this.requests.filter((request) => request.route === route);
+  }
+
+  getUploadedCompletions() {
+    return this.getRequests('POST /completions').flatMap(({ body }) => body.completions);
   }
 }

@@ -1,8 +1,7 @@
-/** A WebSocket that stays connecting until the test plays the server's part. */
+/** A WebSocket that stays connecting until the test calls `acceptConnection`. */
 export class FakeWebSocket {
   static instances: FakeWebSocket[] = [];
   sentFrames: unknown[] = [];
-  isClosed = false;
   onopen: (() => void) | null = null;
   onmessage: ((event: { data: string }) => void) | null = null;
   onclose: (() => void) | null = null;
@@ -20,7 +19,6 @@ export class FakeWebSocket {
   }
 
   close() {
-    this.isClosed = true;
     this.onclose?.();
   }
 

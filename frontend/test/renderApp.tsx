@@ -1,7 +1,8 @@
 import path from 'node:path';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import type { ReactNode } from 'react';
 
 import { AppProviders } from '@/components/features/app-shell/AppProviders';
 
@@ -33,6 +34,17 @@ export async function renderApp(url: string, options: TestStoreOptions = {}) {
   return { store, server, adapters, getPathname, unmount };
 }
 
+/** Renders one element with the app's providers and no router. */
+export async function renderWithProviders(element: ReactNode, options: TestStoreOptions = {}) {
+  const { store, adapters } = await createTestStore(options);
+  render(
+    <AppProviders store={store} adapters={adapters}>
+      {element}
+    </AppProviders>,
+  );
+  await advanceTime();
+}
+
 export async function pressButton(name: string | RegExp) {
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
   await advanceTime();
@@ -41,4 +53,15 @@ export async function pressButton(name: string | RegExp) {
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime();
+}
+
+export async function pressControl(role: 'checkbox' | 'radio' | 'tab', name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+  await advanceTime();
+}
+
+export async function submitNewPassword() {
+  await enterText('New password', 'a long password');
+  await pressButton('Save password');
 }

@@ -33,9 +33,3 @@ export async function confirmPickerValue(value: string) {
   fireEvent.changeText(screen.getByTestId('date-time-picker'), value);
   await advanceTime();
 }
-
-export async function pressControl(role: 'checkbox' | 'radio' | 'tab', name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-  await advanceTime();
-}

@@ -8,7 +8,7 @@ it('keeps speech audible with the iOS silent switch on', async () => {
   expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ playsInSilentMode: true }));
 });
 
-it('reuses one player a cue, which leaves the audio session active', async () => {
+it('reuses one player per cue, which leaves the audio session active', async () => {
   await playCue('done');
   await playCue('done');
 

@@ -20,10 +20,6 @@ function queueCheck(store, cardId: string, isFinalCard = false) {
   return store.dispatch(checkCard({ entryId: 'entry-1', cardId, isFinalCard }));
 }
 
-function getUploadedItems(server) {
-  return server.getRequests('POST /completions').flatMap(({ body }) => body.completions);
-}
-
 function getQueuedCardIds(store) {
   return selectQueuedCompletions(store.getState()).map(({ card_id }) => card_id);
 }
@@ -38,7 +34,7 @@ it.each([
   queueCheck(store, 'card-1', isFinalCard);
   await jest.advanceTimersByTimeAsync(elapsedMs);
 
-  expect(getUploadedItems(server)).toHaveLength(expectedCount);
+  expect(server.getUploadedCompletions()).toHaveLength(expectedCount);
 });
 
 it('never uploads an undone final check as done', async () => {
@@ -47,7 +43,7 @@ it('never uploads an undone final check as done', async () => {
   store.dispatch(undoCheck(queueCheck(store, 'card-3', true)));
   await jest.advanceTimersByTimeAsync(6000);
 
-  expect(getUploadedItems(server).map(({ undone }) => undone)).toEqual([true]);
+  expect(server.getUploadedCompletions().map(({ undone }) => undone)).toEqual([true]);
 });
 
 it('uploads a held check after the clock is set back', async () => {
@@ -57,7 +53,7 @@ it('uploads a held check after the clock is set back', async () => {
   jest.setSystemTime(Date.now() - 3_600_000);
   await jest.advanceTimersByTimeAsync(5000);
 
-  expect(getUploadedItems(server)).toHaveLength(1);
+  expect(server.getUploadedCompletions()).toHaveLength(1);
 });
 
 it('uploads an undo that was made during the check’s upload', async () => {
@@ -66,7 +62,7 @@ it('uploads an undo that was made during the check’s upload', async () => {
   store.dispatch(undoCheck(queueCheck(store, 'card-1')));
   await flushPendingWork();
 
-  expect(getUploadedItems(server).map(({ undone }) => undone)).toEqual([false, true]);
+  expect(server.getUploadedCompletions().map(({ undone }) => undone)).toEqual([false, true]);
 });
 
 it('keeps only the items that the server did not answer', async () => {
@@ -127,7 +123,7 @@ it.each([
   store.dispatch(startAccountSession(buildSession({ token: 'new-token', account: buildAccount({ id: accountId }) })));
   await flushPendingWork();
 
-  expect(getUploadedItems(server)).toHaveLength(expectedCount);
+  expect(server.getUploadedCompletions()).toHaveLength(expectedCount);
 });
 
 it('uploads with the phone’s own token during another account’s sign-in', async () => {

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { checkCard } from '@/store/thunks/completions';
 import { buildAccount, buildLearnerSummary, buildSession } from '@/test/factories';
 import { ErrorResponse } from '@/test/FakeServer';
-import { enterText, pressButton, renderApp } from '@/test/renderApp';
+import { enterText, pressButton, renderApp, submitNewPassword } from '@/test/renderApp';
 
 const PASSWORD_ROUTE = 'POST /account/password';
 
@@ -23,17 +23,12 @@ it('saves the display name', async () => {
 });
 
 describe('password', () => {
-  async function saveNewPassword() {
-    await enterText('New password', 'a long password');
-    await pressButton('Save password');
-  }
-
   it('sends the current and the new password', async () => {
     const { server } = await renderAccount();
     await pressButton('Change password');
     await enterText('Current password', 'the old one');
 
-    await saveNewPassword();
+    await submitNewPassword();
 
     expect(server.getRequests(PASSWORD_ROUTE)[0].body).toEqual({
       current_password: 'the old one',
@@ -61,7 +56,7 @@ describe('password', () => {
     await enterText('6-digit code', '123456');
     await pressButton('Continue');
 
-    await saveNewPassword();
+    await submitNewPassword();
 
     expect(server.getRequests(PASSWORD_ROUTE)).toMatchObject([{ token: 'reset-token' }]);
   });

@@ -8,7 +8,7 @@ import {
   buildMember,
   buildSession,
 } from '@/test/factories';
-import { enterText, pressButton, renderApp } from '@/test/renderApp';
+import { pressButton, renderApp, submitNewPassword } from '@/test/renderApp';
 
 function renderReview(learner = buildLearner({ device: buildLinkedDevice() })) {
   const session = buildSession({ requires_security_review: true, account: buildAccount({ has_password: false }) });
@@ -27,11 +27,6 @@ function renderReview(learner = buildLearner({ device: buildLinkedDevice() })) {
   });
 }
 
-async function saveNewPassword() {
-  await enterText('New password', 'a long password');
-  await pressButton('Save password');
-}
-
 describe('SecurityReviewScreen', () => {
   it('asks for a password before it lists members', async () => {
     await renderReview();
@@ -45,7 +40,7 @@ describe('SecurityReviewScreen', () => {
     ['Unlink phone', 'DELETE /learners/learner-1/device'],
   ])('revokes access with "%s"', async (label, expectedRoute) => {
     const { server } = await renderReview();
-    await saveNewPassword();
+    await submitNewPassword();
 
     await pressButton(label);
 
@@ -55,7 +50,7 @@ describe('SecurityReviewScreen', () => {
   it('offers no removal to a co-caregiver', async () => {
     await renderReview(buildLearner({ role: 'co' }));
 
-    await saveNewPassword();
+    await submitNewPassword();
 
     expect(await screen.findByText('Stranger')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Remove Stranger' })).toBeNull();
@@ -63,7 +58,7 @@ describe('SecurityReviewScreen', () => {
 
   it('opens the learner list once confirmed', async () => {
     const { getPathname } = await renderReview();
-    await saveNewPassword();
+    await submitNewPassword();
 
     await pressButton('Looks right');
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildSession } from '@/test/factories';
 import { ErrorResponse } from '@/test/FakeServer';
-import { enterText, pressButton, renderApp } from '@/test/renderApp';
+import { enterText, pressButton, renderApp, submitNewPassword } from '@/test/renderApp';
 
 const REQUEST_ROUTE = 'POST /auth/magic-link';
 const REDEEM_ROUTE = 'POST /auth/magic-link/redeem';
@@ -20,11 +20,6 @@ async function submitCode(code = '123456') {
   await pressButton('Send link');
   await enterText('6-digit code', code);
   await pressButton('Continue');
-}
-
-async function submitNewPassword() {
-  await enterText('New password', 'a long password');
-  await pressButton('Save password');
 }
 
 describe('EmailSignInScreen', () => {

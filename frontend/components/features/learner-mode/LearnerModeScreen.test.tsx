@@ -112,7 +112,7 @@ describe('Undo', () => {
     expectHeading('Wash your face');
   });
 
-  it('leaves after 5 seconds', async () => {
+  it('is hidden after 5 seconds', async () => {
     await renderLearnerMode();
     await pressButton('Done');
 

@@ -41,7 +41,7 @@ describe('the current routine', () => {
     ['a due timed routine precedes an untimed one', '07:00', [untimed, morning], 'card morning'],
     ['an untimed routine precedes one that is not due', '12:00', [bedtime, untimed], 'card untimed'],
     ['due routines follow their start times', '10:00', [school, morning], 'card morning'],
-    ['a routine over 3 hours late yields to a later start', '10:01', [school, morning], 'card school'],
+    ['a routine over 3 hours late is superseded by a later start', '10:01', [school, morning], 'card school'],
     ['a late routine stays until a later start time has come', '19:29', [morning, bedtime], 'card morning'],
     ['an unfinished morning does not block bedtime', '19:30', [morning, bedtime], 'card bedtime'],
   ])('%s', (_rule, time, entries, expectedView) => {
@@ -105,18 +105,28 @@ describe('the reward', () => {
   it.each([
     ['stays while the next routine is not due', '19:29', [bedtime], 'reward morning'],
     ['stays although another routine was already due', '07:21', [untimed], 'reward morning'],
-    ['leaves when a later routine becomes due', '19:30', [bedtime], 'card bedtime'],
-    ['leaves when a routine is added', '07:30', [{ ...untimed, created_at: toTimestamp('07:25') }], 'card untimed'],
-    ['leaves when a routine is started', '07:30', [{ ...bedtime, started_at: toTimestamp('07:25') }], 'card bedtime'],
+    ['is replaced when a later routine becomes due', '19:30', [bedtime], 'card bedtime'],
+    [
+      'is replaced when a routine is added',
+      '07:30',
+      [{ ...untimed, created_at: toTimestamp('07:25') }],
+      'card untimed',
+    ],
+    [
+      'is replaced when a routine is started',
+      '07:30',
+      [{ ...bedtime, started_at: toTimestamp('07:25') }],
+      'card bedtime',
+    ],
   ])('%s', (_rule, time, otherEntries, expectedView) => {
     expect(describeView(toTimestamp(time), [finishedMorning, ...otherEntries])).toBe(expectedView);
   });
 
-  it('gives way to the waiting routine after Next', () => {
+  it('is replaced by the waiting routine after Next', () => {
     expect(describeView(toTimestamp('07:30'), [finishedMorning, bedtime], rewardDismissed)).toBe('waiting bedtime');
   });
 
-  it('gives way to the end of the day after the last Next', () => {
+  it('is replaced by the end of the day after the last Next', () => {
     expect(describeView(toTimestamp('07:30'), [finishedMorning], rewardDismissed)).toBe('allDone');
   });
 });

@@ -5,7 +5,7 @@ import { learnerModeUnlocked } from '@/store/slices/sessionSlice';
 import { checkCard } from '@/store/thunks/completions';
 import { emitAppStateChange, emitLearnerEvent } from '@/test/appEvents';
 import { buildEntry, buildLearner, buildLinkedDevice, buildMember, buildSession, buildSync } from '@/test/factories';
-import { ErrorResponse } from '@/test/FakeServer';
+import { delayResponse, ErrorResponse } from '@/test/FakeServer';
 import { advanceTime, enterText, pressButton, renderApp } from '@/test/renderApp';
 
 const MINUTE_MS = 60_000;
@@ -101,7 +101,7 @@ describe('Sign in to edit', () => {
 
   it('revokes a sign-in that completes after Learner mode has started', async () => {
     const { server } = await renderLinkedHome({
-      'POST /auth/login': () => new Promise((resolve) => setTimeout(() => resolve(buildSession()), 5000)),
+      'POST /auth/login': () => delayResponse(buildSession(), 5000),
     });
     await signInToEdit();
     await pressButton('Close');

@@ -3,9 +3,9 @@ import { BackHandler } from 'react-native';
 
 import { stopTestStore } from '@/test/createTestStore';
 import { buildAccount, buildLearner, buildSession, buildSync, PIN } from '@/test/factories';
-import { ErrorResponse } from '@/test/FakeServer';
+import { delayResponse, ErrorResponse } from '@/test/FakeServer';
 import { advanceTime, enterText, pressButton, renderApp } from '@/test/renderApp';
-import { renderLearnerMode } from '@/test/renderLearnerMode';
+import { enterDigits, holdLock, renderLearnerMode } from '@/test/renderLearnerMode';
 import { verifyPin } from '@/utils/pin';
 
 const memberHandlers = {
@@ -13,21 +13,6 @@ const memberHandlers = {
   'GET /learners/learner-1/members': [],
   'PATCH /learners/learner-1': buildLearner(),
 };
-
-async function holdLock(durationMs = 2000) {
-  const lock = screen.getByRole('button', { name: 'Caregiver lock' });
-  fireEvent(lock, 'pressIn');
-  await advanceTime(durationMs);
-  fireEvent(lock, 'pressOut');
-}
-
-async function enterDigits(digits: string) {
-  for (const digit of digits) {
-    fireEvent.press(screen.getByLabelText(digit));
-    await advanceTime(0);
-  }
-  await advanceTime();
-}
 
 async function triggerLockout() {
   await holdLock();
@@ -141,7 +126,7 @@ describe('a forgotten PIN', () => {
   });
 
   it('discards a sign-in that completes after Close', async () => {
-    const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 1000, memberHandlers['POST /auth/login']));
+    const respondSlowly = () => delayResponse(memberHandlers['POST /auth/login'], 1000);
     const { getPathname } = await renderLearnerMode({
       session: 'linkedPhone',
       handlers: { ...memberHandlers, 'POST /auth/login': respondSlowly },

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCompletion, buildEntry, TODAY } from '@/test/factories';
 import { ErrorResponse } from '@/test/FakeServer';
-import { pressButton } from '@/test/renderApp';
-import { pressControl, renderSchedule } from '@/test/renderSchedule';
+import { pressButton, pressControl } from '@/test/renderApp';
+import { renderSchedule } from '@/test/renderSchedule';
 
 import { getProgressDates } from './progressDays';
 

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEntry, buildSnapshot } from '@/test/factories';
 import { ErrorResponse } from '@/test/FakeServer';
-import { advanceTime, pressButton } from '@/test/renderApp';
-import { confirmPickerValue, pressControl, renderSchedule } from '@/test/renderSchedule';
+import { advanceTime, pressButton, pressControl } from '@/test/renderApp';
+import { confirmPickerValue, renderSchedule } from '@/test/renderSchedule';
 
 function buildPage(title, nextCursor) {
   const pastRoutine = {

@@ -1,23 +1,16 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { AppProviders } from '@/components/features/app-shell/AppProviders';
 import { UNEXPECTED_ERROR } from '@/services/api/errors';
-import { createTestStore } from '@/test/createTestStore';
 import { buildSession } from '@/test/factories';
-import { enterText, pressButton } from '@/test/renderApp';
+import { enterText, pressButton, renderWithProviders } from '@/test/renderApp';
 
 import { CredentialsSignIn } from './CredentialsSignIn';
 
 async function signInByCode(onSignedIn) {
-  const { store, adapters } = await createTestStore({
+  await renderWithProviders(<CredentialsSignIn onSignedIn={onSignedIn} />, {
     session: 'linkedPhone',
     handlers: { 'POST /auth/magic-link': null, 'POST /auth/magic-link/redeem': buildSession() },
   });
-  render(
-    <AppProviders store={store} adapters={adapters}>
-      <CredentialsSignIn onSignedIn={onSignedIn} />
-    </AppProviders>,
-  );
   await enterText('Email', 'sam@example.test');
   await pressButton('Email me a code instead');
   await pressButton('Send code');

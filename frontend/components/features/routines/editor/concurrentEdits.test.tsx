@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { emitLearnerEvent } from '@/test/appEvents';
 import { buildCards } from '@/test/factories';
+import { delayResponse } from '@/test/FakeServer';
 import { advanceTime, pressButton } from '@/test/renderApp';
 import {
   APPROVE_ROUTE,
@@ -75,7 +76,7 @@ describe('concurrent edits', () => {
     const { server, writeVersion } = await renderRoutineEditor();
     server.setHandler(SUGGEST_ROUTE, () => {
       const routine = writeVersion({ cards: [...buildCards(), ...buildCards(['Smile'], { id: 'card-4' })] });
-      return new Promise((resolve) => setTimeout(resolve, 2000, routine));
+      return delayResponse(routine, 2000);
     });
     await pressButton('Suggest a step');
     await pressButton('Suggest a step');
@@ -89,7 +90,7 @@ describe('concurrent edits', () => {
   it('keeps an edit that is made while a save is in flight', async () => {
     const { server, writeVersion } = await renderRoutineEditor();
     const cards = buildCards(['Run the tap', 'Wash your face', 'Dry your face']);
-    server.setHandler(SAVE_ROUTE, () => new Promise((resolve) => setTimeout(resolve, 2000, writeVersion({ cards }))));
+    server.setHandler(SAVE_ROUTE, () => delayResponse(writeVersion({ cards }), 2000));
     await editCardText(1, 'Run the tap');
     await pressButton('Save');
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCards, buildCompletion, buildEntry, buildLinkedDevice, buildSnapshot } from '@/test/factories';
-import { advanceTime, pressButton } from '@/test/renderApp';
-import { confirmPickerValue, pressControl, renderSchedule } from '@/test/renderSchedule';
+import { advanceTime, pressButton, pressControl } from '@/test/renderApp';
+import { confirmPickerValue, renderSchedule } from '@/test/renderSchedule';
 
 const REPEAT_FIELDS = { repeat_rule_id: 'rule-1', repeat_days: [1, 2, 3, 4, 5] };
 const handlers = {
@@ -20,17 +20,13 @@ async function openEntrySheet(overrides = {}, settings = {}) {
   return app;
 }
 
-function getUploadedCompletions(server) {
-  return server.getRequests('POST /completions').flatMap(({ body }) => body.completions);
-}
-
 describe('checks', () => {
   it('uploads a check', async () => {
     const { server } = await openEntrySheet();
 
     await pressControl('checkbox', 'Wash your face');
 
-    expect(getUploadedCompletions(server)).toMatchObject([
+    expect(server.getUploadedCompletions()).toMatchObject([
       { scheduled_id: 'entry-1', card_id: 'card-2', undone: false },
     ]);
   });
@@ -41,7 +37,7 @@ describe('checks', () => {
 
     await pressControl('checkbox', /^Turn on the water/);
 
-    expect(getUploadedCompletions(server)).toMatchObject([
+    expect(server.getUploadedCompletions()).toMatchObject([
       { id: 'completion-1', undone: true },
       { id: 'completion-2', undone: true },
     ]);
@@ -54,7 +50,7 @@ describe('checks', () => {
     await pressControl('checkbox', /^Dry your face/);
     await advanceTime(5000);
 
-    expect(getUploadedCompletions(server)).toMatchObject([{ card_id: 'card-3', undone: true }]);
+    expect(server.getUploadedCompletions()).toMatchObject([{ card_id: 'card-3', undone: true }]);
   });
 
   it('shows a check while offline', async () => {
