@@ -11,6 +11,7 @@ from apps.step_generation.pipeline.ordering import order_actions
 from apps.step_generation.pipeline.pictures import refine_pictures
 from apps.step_generation.pipeline.planning import plan_steps
 from apps.step_generation.pipeline.segmentation import split_clauses
+from apps.step_generation.pipeline.substitution import apply_substitutions
 from apps.step_generation.pipeline.suggestion import find_next_step
 from apps.step_generation.pipeline.topics import find_topics, remove_headings
 from apps.step_generation.safety import reject_harmful_text
@@ -25,7 +26,7 @@ def parse_situation(situation: str) -> Request:
     reject_harmful_text(text)
     clauses, exclusions = split_exclusions(split_clauses(text))
     phrases = complete_phrases(parse_clauses(clauses))
-    actions = order_actions(remove_headings(resolve_actions(phrases)))
+    actions = apply_substitutions(order_actions(remove_headings(resolve_actions(phrases))), exclusions)
     return Request(text=text, actions=actions, topics=find_topics(phrases, situation), exclusions=exclusions)
 
 

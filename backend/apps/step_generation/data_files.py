@@ -22,15 +22,19 @@ def collapse_spaces(text: str) -> str:
 
 
 class RuleSet:
-    """The named regular expressions and rewrite lists of the data files that match path_pattern."""
+    """The named regular expressions, expression lists and rewrites of the data files that match path_pattern."""
 
-    def __init__(self, path_pattern: str) -> None:
-        tables: dict[str, dict[str, Any]] = {"fragments": {}, "patterns": {}, "rewrites": {}}
+    def __init__(self, path_pattern: str, *, ignores_case: bool) -> None:
+        self.flags = re.MULTILINE | (re.IGNORECASE if ignores_case else re.NOFLAG)
+        tables: dict[str, dict[str, Any]] = {"fragments": {}, "patterns": {}, "combinations": {}, "rewrites": {}}
         for path in DATA_DIRECTORY.glob(path_pattern):
             for name, table in load_data_file(path).items():
                 tables[name] |= table
         self.fragments: dict[str, str] = tables["fragments"]
         self.patterns = {name: self.compile_pattern(source) for name, source in tables["patterns"].items()}
+        self.combinations: dict[str, list[re.Pattern[str]]] = {
+            name: list(map(self.compile_pattern, sources)) for name, sources in tables["combinations"].items()
+        }
         self.rewrites: dict[str, list[tuple[re.Pattern[str], str]]] = {
             name: [(self.compile_pattern(source), replacement) for source, replacement in rules]
             for name, rules in tables["rewrites"].items()
@@ -39,14 +43,14 @@ class RuleSet:
     def compile_pattern(self, source: str) -> re.Pattern[str]:
         while FRAGMENT_REFERENCE_PATTERN.search(source):
             source = FRAGMENT_REFERENCE_PATTERN.sub(lambda match: self.fragments[match[1]], source)
-        return re.compile(source.replace("\n", ""), re.IGNORECASE | re.MULTILINE)
+        return re.compile(source.replace("\n", ""), self.flags)
 
     def apply_rewrites(self, name: str, text: str) -> str:
         text = collapse_spaces(text)
         for pattern, replacement in self.rewrites[name]:
-            text, match_count = pattern.subn(replacement, text)
-            if match_count:
-                text = collapse_spaces(text)
+            # sub() prepares its replacement even without a match, which costs more than search().
+            if pattern.search(text):
+                text = collapse_spaces(pattern.sub(replacement, text))
         return text
 
     def find_first_rewrite(self, name: str, text: str) -> str | None:

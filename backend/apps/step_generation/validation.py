@@ -5,8 +5,8 @@ from collections.abc import Sequence
 
 from apps.step_generation.safety import reject_harmful_text
 from apps.step_generation.step_maker import FailureReason, Step, StepGenerationError
+from apps.symbols.choice import choose_symbol
 from apps.symbols.english import extract_terms
-from apps.symbols.matcher import choose_symbol
 
 MIN_STEP_COUNT = 3
 MAX_STEP_COUNT = 10
@@ -24,11 +24,14 @@ def is_duplicate_text(text: str, existing_texts: Sequence[str]) -> bool:
     return any(terms == set(extract_terms(existing_text)) for existing_text in existing_texts)
 
 
-def validate_step(step: Step) -> Step:
-    text = step.text
+def validate_text_format(text: str) -> None:
     if not 1 <= len(text) <= MAX_TEXT_LENGTH or not text.isprintable() or MULTIPLE_ACTION_PATTERN.search(text):
         raise StepGenerationError(FailureReason.UNAVAILABLE)
-    reject_harmful_text(text)
+
+
+def validate_step(step: Step) -> Step:
+    validate_text_format(step.text)
+    reject_harmful_text(step.text)
     return step
 
 
@@ -37,4 +40,8 @@ def validate_steps(steps: Sequence[Step]) -> list[Step]:
         raise StepGenerationError(FailureReason.TOO_FEW_ACTIONS)
     if len(steps) > MAX_STEP_COUNT:
         raise StepGenerationError(FailureReason.TOO_MANY_ACTIONS)
-    return [validate_step(step) for step in steps]
+    for step in steps:
+        validate_text_format(step.text)
+    # A harm can span steps, and one step can show that another is harmless: "Strike a match", "Light the candle".
+    reject_harmful_text(", ".join(step.text for step in steps))
+    return list(steps)

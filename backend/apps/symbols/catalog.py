@@ -6,7 +6,7 @@ from functools import cache
 from pathlib import Path
 
 CATALOG_DIRECTORY = Path(__file__).parent / "catalog"
-FALLBACK_SYMBOL_ID = "star"
+FALLBACK_SYMBOL_ID = "do-next-step"
 
 
 @dataclass(frozen=True)

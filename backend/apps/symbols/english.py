@@ -8,6 +8,7 @@ from pathlib import Path
 from lemminflect import getAllLemmas
 
 WORD_CACHE_SIZE = 8192
+WORD_PATTERN = re.compile(r"([^\W_]+)(?:['\u2019]s\b)?")
 
 _data = tomllib.loads((Path(__file__).parent / "english.toml").read_text(encoding="utf-8"))
 STOP_WORDS = frozenset(_data["stop_words"].split())
@@ -20,7 +21,7 @@ SYNONYM_PATTERN = re.compile(rf"\b(?:{'|'.join(sorted(SYNONYMS, key=len, reverse
 
 def split_words(text: str) -> list[str]:
     """Return the lowercase words of text, without punctuation or possessive endings."""
-    return re.findall(r"[^\W_]+", re.sub(r"['\u2019]s\b", "", text.lower()))
+    return WORD_PATTERN.findall(text.lower())
 
 
 @lru_cache(maxsize=WORD_CACHE_SIZE)
@@ -29,6 +30,7 @@ def get_lemmas(word: str) -> dict[str, str]:
     return {part_of_speech: lemmas[0] for part_of_speech, lemmas in getAllLemmas(word.lower()).items()}
 
 
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def get_lemma(word: str) -> str:
     if word in INVARIANT_WORDS:
         return word

@@ -2,10 +2,11 @@
 
 import math
 from collections import defaultdict
+from collections.abc import Collection
 from dataclasses import dataclass
 from functools import cache
 
-from apps.symbols.catalog import FALLBACK_SYMBOL_ID, Symbol, load_symbols
+from apps.symbols.catalog import Symbol, load_symbols
 from apps.symbols.english import STOP_WORDS, extract_terms, get_lemmas, split_words
 from apps.symbols.spelling import SpellingCorrector
 
@@ -22,15 +23,12 @@ KEYWORD_FACTOR = 0.9
 OPPOSITE_FACTOR = 0.4
 ACTION_FACTOR = 1.15
 INCIDENTAL_FACTOR = 0.3
-MIN_AUTOMATIC_SCORE = 2.8
-# Generic pictures for a text that matches no symbol, by its opening words.
-FALLBACK_SYMBOL_IDS = {"put on": "get-dressed", "go to": "walk-outside", "play with": "teddy-bear"}
 MIN_PREFIX_LENGTH = 2
 MAX_COMPLETION_COUNT = 8
 COMPLETION_FACTOR = 0.8
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class IndexedSymbol:
     id: str
     is_action: bool
@@ -43,6 +41,10 @@ def index_symbol(symbol: Symbol) -> IndexedSymbol:
     label_terms = frozenset(extract_terms(symbol.label))
     keyword_terms = tuple(frozenset(extract_terms(keyword)) for keyword in symbol.keywords)
     return IndexedSymbol(symbol.id, symbol.is_action, label_terms, keyword_terms, label_terms.union(*keyword_terms))
+
+
+def has_opposite_term(symbol: IndexedSymbol, terms: Collection[str]) -> bool:
+    return any(OPPOSITE_TERMS.get(term) in terms and term not in terms for term in symbol.label_terms)
 
 
 def calculate_depiction_factor(symbol: IndexedSymbol, terms: list[str], *, has_verb: bool) -> float:
@@ -84,18 +86,24 @@ class SymbolIndex:
         completions = [candidate for candidate in self.corrector.words if candidate.startswith(word)]
         return sorted(completions, key=lambda candidate: -self.corrector.word_counts[candidate])[:MAX_COMPLETION_COUNT]
 
-    def score_symbols(self, text: str) -> dict[str, float]:
+    def find_candidates(self, terms: list[str]) -> list[IndexedSymbol]:
+        """Return the symbols that share a specific term with terms, or any term if none is specific."""
+        lookup_terms = [term for term in terms if term not in GENERAL_TERMS] or terms
+        return list(dict.fromkeys(symbol for term in lookup_terms for symbol in self.symbols_by_term.get(term, [])))
+
+    def score_text(self, text: str) -> dict[str, float]:
         terms = extract_terms(text)
+        return self.score_symbols(self.find_candidates(terms), terms)
+
+    def score_symbols(self, symbols: list[IndexedSymbol], terms: list[str]) -> dict[str, float]:
         query = {term: self.weights[term] for term in terms if term in self.weights}
         has_verb = len(terms) > 1 and "VERB" in get_lemmas(terms[0])
         # "Brush the pony" is better shown by a pony than by brushing something else.
         if has_verb and terms[0] in query:
             query[terms[0]] *= VERB_FACTOR
-        lookup_terms = [term for term in terms if term not in GENERAL_TERMS] or terms
-        candidates = {symbol.id: symbol for term in lookup_terms for symbol in self.symbols_by_term.get(term, [])}
         return {
-            symbol_id: self.score_symbol(symbol, query) * calculate_depiction_factor(symbol, terms, has_verb=has_verb)
-            for symbol_id, symbol in candidates.items()
+            symbol.id: self.score_symbol(symbol, query) * calculate_depiction_factor(symbol, terms, has_verb=has_verb)
+            for symbol in symbols
         }
 
     def score_symbol(self, symbol: IndexedSymbol, query: dict[str, float]) -> float:
@@ -103,7 +111,7 @@ class SymbolIndex:
         keyword_scores = [KEYWORD_FACTOR * self.score_phrase(terms, query) for terms in symbol.keyword_terms]
         phrase_score = max([self.score_phrase(symbol.label_terms, query), *keyword_scores])
         score = phrase_score + sum(query[term] for term in query if term in symbol.all_terms) / 2
-        if any(OPPOSITE_TERMS.get(term) in symbol.label_terms - query.keys() for term in query):
+        if has_opposite_term(symbol, query):
             score *= OPPOSITE_FACTOR
         return score
 
@@ -127,9 +135,9 @@ def score_typed_text(text: str) -> dict[str, float]:
     index = get_symbol_index()
     typed_words = split_words(text)
     words = [index.corrector.correct_word(word) for word in typed_words]
-    scores = index.score_symbols(" ".join(words))
+    scores = index.score_text(" ".join(words))
     for completion in index.find_completions(typed_words[-1]) if words else []:
-        for symbol_id, score in index.score_symbols(" ".join([*words[:-1], completion])).items():
+        for symbol_id, score in index.score_text(" ".join([*words[:-1], completion])).items():
             scores[symbol_id] = max(scores.get(symbol_id, 0), score * COMPLETION_FACTOR)
     return scores
 
@@ -141,18 +149,3 @@ def rank_symbols(text: str, *, limit: int) -> list[str]:
     """
     scores = score_typed_text(text)
     return sorted(scores, key=lambda symbol_id: -scores[symbol_id])[:limit]
-
-
-def choose_symbol(text: str) -> str:
-    """Return the best symbol for a finished text, or the neutral fallback instead of a weak, misleading match."""
-    fallback_symbol_id = FALLBACK_SYMBOL_IDS.get(" ".join(split_words(text)[:2]), FALLBACK_SYMBOL_ID)
-    scores = {fallback_symbol_id: MIN_AUTOMATIC_SCORE} | get_symbol_index().score_symbols(text)
-    return max(scores, key=lambda symbol_id: scores[symbol_id])
-
-
-def find_exact_action_symbol(text: str) -> str | None:
-    """Return the best symbol for text if it is an action symbol that accounts for every specific word."""
-    symbol_id = choose_symbol(text)
-    specific_terms = set(extract_terms(text)) - GENERAL_TERMS
-    symbol = get_symbol_index().symbols_by_id[symbol_id]
-    return symbol_id if symbol.is_action and specific_terms and specific_terms <= symbol.all_terms else None

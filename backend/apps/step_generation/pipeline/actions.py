@@ -16,8 +16,9 @@ from apps.step_generation.pipeline.vocabulary import DETERMINERS, NOUN_TEMPLATES
 from apps.step_generation.pipeline.wording import adapt_wording, format_card_text
 from apps.step_generation.step_maker import Step
 from apps.step_generation.validation import MIN_STEP_COUNT, create_step
-from apps.symbols.english import get_lemmas
-from apps.symbols.matcher import choose_symbol
+from apps.symbols.catalog import FALLBACK_SYMBOL_ID
+from apps.symbols.choice import choose_symbol
+from apps.symbols.english import extract_terms, get_lemmas
 
 
 @dataclass(frozen=True)
@@ -60,7 +61,8 @@ def is_in_list(index: int, phrases: Sequence[Phrase], recognized: Sequence[Actio
         for phrase, action in zip(phrases, recognized, strict=True)
         if phrase.clause.sentence_index == clause.sentence_index and phrase.kind is not PhraseKind.STATEMENT
     ]
-    return len(list_items) >= MIN_STEP_COUNT and any(list_items)
+    is_name = phrases[index].text.istitle()
+    return len(list_items) >= MIN_STEP_COUNT and any(list_items) and not is_name
 
 
 def is_in_sequence(phrase: Phrase) -> bool:
@@ -79,11 +81,17 @@ def resolve_action(phrase: Phrase) -> Action | None:
         return None
     if command := RULES.find_first_rewrite("implied_verbs", phrase.text):
         return resolve_command(replace(phrase, text=command))
-    if activity := find_exact_activity(phrase.text):
+    if (activity := find_exact_activity(phrase.text)) and not is_specific_destination(phrase.text, activity):
         return create_summary_action(activity, phrase)
     activity = find_activity(phrase.text, has_verb=False)
     is_recognized = activity or apply_noun_template(phrase.text)
     return Action(create_noun_step(phrase.text), activity, phrase.clause) if is_recognized else None
+
+
+def is_specific_destination(noun_phrase: str, activity: Activity) -> bool:
+    """Return True for "zoo", which the summary "Go on the outing" would lose."""
+    is_in_summary = set(extract_terms(noun_phrase)) <= set(extract_terms(activity.summary.text))
+    return " " not in noun_phrase and get_noun_category(noun_phrase) in {"place", "event"} and not is_in_summary
 
 
 def create_noun_step(noun_phrase: str) -> Step:
@@ -113,7 +121,7 @@ def resolve_command(phrase: Phrase) -> Action:
         return create_summary_action(activity, phrase)
     text = format_card_text(command)
     symbol_id = choose_symbol(f"{text} {phrase.referent}")
-    if activity and all(step.symbol_id != symbol_id for step in activity.steps):
+    if activity and symbol_id not in {step.symbol_id for step in activity.steps} - {FALLBACK_SYMBOL_ID}:
         symbol_id = activity.summary.symbol_id
     return Action(Step(text, symbol_id), activity, phrase.clause)
 

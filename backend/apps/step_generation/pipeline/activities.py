@@ -9,7 +9,7 @@ from typing import Any
 from apps.step_generation.data_files import DATA_DIRECTORY, load_data_file, split_list
 from apps.step_generation.pipeline.vocabulary import PARTICLES, PATTERNS, PREPOSITIONS, WORD_CLASSES, is_adverb
 from apps.step_generation.step_maker import Step
-from apps.symbols.catalog import load_symbols
+from apps.symbols.catalog import FALLBACK_SYMBOL_ID, load_symbols
 from apps.symbols.english import extract_terms
 
 ESSENTIAL_STEP_PREFIX = "*"
@@ -23,6 +23,8 @@ GENERIC_TERMS = frozenset(extract_terms(" ".join(sorted(WORD_CLASSES["generic_wo
 class Activity:
     id: str
     aliases: tuple[str, ...]
+    # The aliases that identify the activity whatever words surround them: "atm".
+    keywords: tuple[str, ...]
     # A composite activity, such as the morning routine, consists of other activities.
     is_composite: bool
     # A setting, such as school, is often mentioned only as the time or location of another activity.
@@ -42,17 +44,22 @@ def parse_step(entry: str, labels: dict[str, str]) -> Step:
     return Step(text or labels[symbol_id], symbol_id)
 
 
-def expand_alias(alias: str) -> list[str]:
+def expand_aliases(comma_separated_text: str) -> tuple[str, ...]:
     """Expand "set/lay table" to "set table" and "lay table"."""
-    return [" ".join(words) for words in product(*(word.split("/") for word in alias.split()))]
+    aliases = filter(None, split_list(comma_separated_text))
+    return tuple(
+        " ".join(words) for alias in aliases for words in product(*(word.split("/") for word in alias.split()))
+    )
 
 
 def parse_activity(activity_id: str, entry: dict[str, Any], labels: dict[str, str]) -> Activity:
     summary = parse_step(entry["summary"], labels)
     essential_entries = [step for step in entry["steps"] if step.startswith(ESSENTIAL_STEP_PREFIX)]
+    keywords = expand_aliases(entry.get("keywords", ""))
     return Activity(
         id=activity_id,
-        aliases=tuple(text for alias in split_list(entry["aliases"]) for text in expand_alias(alias)),
+        aliases=expand_aliases(entry.get("aliases", "")) + keywords,
+        keywords=keywords,
         is_composite=entry.get("is_composite", False),
         is_setting=entry.get("is_setting", False),
         steps=tuple(parse_step(step, labels) for step in entry["steps"]),
@@ -101,8 +108,9 @@ def find_exact_activity(text: str) -> Activity | None:
 def find_activity(text: str, *, has_verb: bool) -> Activity | None:
     """Also accept modifiers and trailing details: "ride the city bus to work", but not "give the dog a bath"."""
     words = [word for word in text.split() if not is_adverb(word)]
-    # What follows "ready" decides the activity, so it is not a detail.
-    ends = [index for index in range(1, len(words)) if words[index] in PREPOSITIONS and words[index - 1] != "ready"]
+    # What follows "ready" or "put" decides the activity, so it is not a detail.
+    ends = [index for index in range(1, len(words)) if words[index] in PREPOSITIONS]
+    ends = [index for index in ends if words[index - 1] not in {"ready", "put"}]
     ends.append(len(words))
     for end in reversed(ends):
         if activity := find_exact_activity(" ".join(words[:end])):
@@ -113,7 +121,8 @@ def find_activity(text: str, *, has_verb: bool) -> Activity | None:
     for index in reversed(modifier_indexes):
         if terms[index] in PARTICLES or PATTERNS["meaning_modifier"].fullmatch(terms[index]):
             return None
-        if activity := find_activity_by_terms({*terms[:index], terms[-1]}):
+        remaining_terms = {*terms[:index], terms[-1]}
+        if remaining_terms - GENERIC_TERMS and (activity := find_activity_by_terms(remaining_terms)):
             return activity
     return None
 
@@ -132,6 +141,27 @@ def find_mentioned_activities(text: str, *, min_term_count: int = 1) -> list[Act
     return activities
 
 
+def find_contained_activity(text: str) -> Activity | None:
+    """Return the activity with the most specific alias whose terms, at least two, are anywhere in text."""
+    terms = set(extract_terms(text))
+    alias = next((alias for alias in load_alias_index() if alias <= terms and len(alias - GENERIC_TERMS) > 1), None)
+    if alias is None or any(map(PATTERNS["meaning_modifier"].fullmatch, terms - alias)):
+        return None
+    return load_alias_index()[alias]
+
+
+@cache
+def load_keyword_index() -> dict[str, Activity]:
+    return {
+        " ".join(extract_terms(keyword)): activity for activity in load_activities() for keyword in activity.keywords
+    }
+
+
+def find_activities_by_keyword(text: str) -> list[Activity]:
+    padded_terms = f" {' '.join(extract_terms(text))} "
+    return [activity for keyword, activity in load_keyword_index().items() if f" {keyword} " in padded_terms]
+
+
 def find_similar_activity(steps: Sequence[Step]) -> Activity | None:
     """Return the shortest of the activities that contain the most of steps, if it contains at least half of them."""
     shared_counts = {activity: count_shared_steps(activity, steps) for activity in load_activities()}
@@ -141,6 +171,6 @@ def find_similar_activity(steps: Sequence[Step]) -> Activity | None:
 
 def count_shared_steps(activity: Activity, steps: Sequence[Step]) -> int:
     """Count the steps that have one of the activity's pictures or consist of one of its verbs."""
-    symbol_ids = {step.symbol_id for step in activity.steps}
+    symbol_ids = {step.symbol_id for step in activity.steps} - {FALLBACK_SYMBOL_ID}
     verbs = {step.text.split()[0] for step in activity.steps}
     return sum(step.symbol_id in symbol_ids or step.text in verbs for step in steps)

@@ -130,7 +130,9 @@ def is_further_object(phrase: Phrase, previous: Phrase) -> bool:
         return False
     has_own_verb = get_noun_category(phrase.text) is not None
     if phrase.clause.separator is Separator.AND:
-        return not (has_own_verb and find_exact_activity(previous.text))
+        is_phrasal_verb = len(split_phrase(previous)[0]) > 1
+        is_moved_too = is_phrasal_verb and get_noun_category(phrase.text) == "belonging"
+        return is_moved_too or not (has_own_verb and find_exact_activity(previous.text))
     is_plain_noun = phrase.text.split()[0] in DETERMINERS or get_lemmas(phrase.text).keys() == {"NOUN"}
     is_same_list = phrase.clause.separator is Separator.COMMA and not find_exact_activity(previous.text)
     return is_same_list and is_plain_noun and not has_own_verb

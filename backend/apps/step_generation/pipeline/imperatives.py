@@ -1,7 +1,7 @@
 """Stage 4: rewrite each clause as a command to the learner, or classify it as a noun phrase or a statement."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import Enum, auto
 from itertools import dropwhile
 
@@ -17,7 +17,7 @@ from apps.step_generation.pipeline.vocabulary import (
     get_noun_category,
     is_adverb,
 )
-from apps.symbols.english import get_lemmas
+from apps.symbols.english import get_lemma, get_lemmas
 
 MAX_NOUN_PHRASE_WORD_COUNT = 7
 
@@ -44,19 +44,21 @@ def parse_clauses(clauses: Sequence[Clause]) -> list[Phrase]:
     for clause in clauses:
         is_subordinate = clause.relation is not None or (is_subordinate and clause.separator is Separator.AND)
         if phrases and is_description_continued(clause, phrases[-1]):
-            phrases.append(Phrase(f"he {clause.text}", PhraseKind.STATEMENT, clause))
+            phrases[-1] = replace(phrases[-1], text=f"{phrases[-1].text} and {clause.text}")
         elif not any(map(PATTERNS["pleasantry"].match, (clause.text, remove_lead_in(clause.text)))):
             phrases.append(parse_clause(clause, allows_past_tense=is_subordinate))
     return phrases
 
 
 def is_description_continued(clause: Clause, previous: Phrase) -> bool:
-    """Return True for "hides" in "he gets upset and hides"."""
+    """Return True for "hides" in "he gets upset and hides", and for "trains" in "he loves cars and trains"."""
     is_description = previous.kind is PhraseKind.STATEMENT and bool(PATTERNS["subject"].match(previous.text))
     is_joined = clause.separator <= Separator.COMMA and not clause.relation and not previous.clause.relation
     if not (is_description and is_joined):
         return False
     words = clause.text.split()
+    if PATTERNS["enumeration"].search(previous.text) and len(words) == 1 and words[0] not in ACTION_VERBS:
+        return True
     is_inflected_verb = find_action_verb(words) not in {None, words[0]}
     is_request = remove_lead_in(clause.text) != clause.text or find_exact_activity(clause.text)
     return is_inflected_verb and not is_request
@@ -104,7 +106,7 @@ def rewrite_as_command(text: str, *, allows_past_tense: bool) -> str | None:
     if match := PATTERNS["assistant_action"].match(text):
         command = conjugate_imperative(match["action"], has_subject=True, allows_past_tense=False)
         return f"let {match['assistant']} {command}" if command else None
-    if " " not in text and is_noun_item(text):
+    if " " not in text and is_noun_despite_verb_form(text):
         return None
     predicate = remove_subject(text)
     verb_phrase = PATTERNS["auxiliary"].sub("", predicate or text)
@@ -113,9 +115,11 @@ def rewrite_as_command(text: str, *, allows_past_tense: bool) -> str | None:
     )
 
 
-def is_noun_item(word: str) -> bool:
+def is_noun_despite_verb_form(word: str) -> bool:
     """Return True for a single word that is a noun in a list, although it is also a verb: "shampoo", "swimming"."""
-    return get_noun_category(word) is not None or (word.endswith("ing") and word not in ACTION_VERBS)
+    is_gerund = word.endswith("ing") and word not in ACTION_VERBS
+    is_activity_name = is_gerund and (get_lemma(word) not in ACTION_VERBS or find_exact_activity(word) is not None)
+    return get_noun_category(word) is not None or is_activity_name
 
 
 def remove_subject(text: str) -> str | None:

@@ -11,12 +11,15 @@ from apps.symbols.english import extract_terms
 
 RELATED_TERMS: dict[str, str] = load_data_file("wording.toml")["related_terms"]
 IGNORED_TERMS = WORD_CLASSES["generic_words"] | WORD_CLASSES["weak_words"] | PARTICLES
+EXCLUDING_RELATIONS = frozenset({Relation.EXCEPT, Relation.INSTEAD_OF})
 
 
 @dataclass(frozen=True)
 class Exclusion:
     terms: frozenset[str]
     activity: Activity | None
+    # The clause that takes its place: "shower" in "shower instead of bath".
+    replacement: Clause | None = None
 
     def matches_catalog_step(self, text: str) -> bool:
         step_terms = set(extract_terms(text))
@@ -35,25 +38,26 @@ class Exclusion:
 def split_exclusions(clauses: Sequence[Clause]) -> tuple[list[Clause], list[Exclusion]]:
     """Return the clauses that are not negated, and an exclusion for each negated phrase."""
     kept_clauses: list[Clause] = []
-    phrases: list[str] = []
+    exclusions: list[Exclusion] = []
     negated_clause: Clause | None = None
     for clause in clauses:
         phrase = None if is_request_by_complaint(clause, clauses) else find_negated_phrase(clause)
         if phrase is None and negated_clause and is_negation_continued(clause, negated_clause):
             phrase = clause.text
         if phrase is not None:
-            phrases += PATTERNS["alternative"].split(phrase)
+            is_replaced = clause.relation is Relation.INSTEAD_OF or clause.text.startswith("not ")
+            replacement = kept_clauses[-1] if is_replaced and kept_clauses else None
+            exclusions += [create_exclusion(part, replacement) for part in PATTERNS["alternative"].split(phrase)]
         elif negated_clause:
             kept_clauses.append(replace(clause, separator=max(clause.separator, negated_clause.separator)))
         else:
             kept_clauses.append(clause)
         negated_clause = None if phrase is None else clause
-    exclusions = map(create_exclusion, phrases)
     return kept_clauses, [exclusion for exclusion in exclusions if exclusion.terms]
 
 
-def create_exclusion(phrase: str) -> Exclusion:
-    return Exclusion(frozenset(extract_terms(phrase)) - IGNORED_TERMS, find_exact_activity(phrase))
+def create_exclusion(phrase: str, replacement: Clause | None = None) -> Exclusion:
+    return Exclusion(frozenset(extract_terms(phrase)) - IGNORED_TERMS, find_exact_activity(phrase), replacement)
 
 
 def is_request_by_complaint(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -67,7 +71,7 @@ def is_request_by_complaint(clause: Clause, clauses: Sequence[Clause]) -> bool:
 
 
 def find_negated_phrase(clause: Clause) -> str | None:
-    if clause.relation is Relation.EXCEPT:
+    if clause.relation in EXCLUDING_RELATIONS:
         return clause.text
     if clause.relation in {Relation.BEFORE, Relation.AFTER}:
         return None
@@ -77,6 +81,6 @@ def find_negated_phrase(clause: Clause) -> str | None:
 
 def is_negation_continued(clause: Clause, negated_clause: Clause) -> bool:
     """Return True for "story" in "skip the bath and story", but not for "bed" in "no story and bed"."""
-    has_wide_scope = negated_clause.relation is Relation.EXCEPT or not negated_clause.text.startswith("no ")
+    has_wide_scope = negated_clause.relation in EXCLUDING_RELATIONS or not negated_clause.text.startswith("no ")
     is_noun = not find_action_verb(clause.text.split()) and not PATTERNS["statement"].search(clause.text)
     return clause.separator is Separator.AND and clause.relation is None and has_wide_scope and is_noun

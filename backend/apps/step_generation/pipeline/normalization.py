@@ -8,7 +8,7 @@ from apps.step_generation.pipeline.activities import load_activities
 from apps.step_generation.pipeline.vocabulary import ACTION_VERBS, NOUNS, PATTERNS, RULES, WORD_CLASSES
 from apps.symbols.catalog import load_symbols
 from apps.symbols.english import split_words
-from apps.symbols.spelling import SpellingCorrector
+from apps.symbols.spelling import SpellingCorrector, is_real_word
 
 PUNCTUATION_REPLACEMENTS = str.maketrans({"\u2018": "'", "\u2019": "'", "\u2013": " - ", "\u2014": " - ", "\r": "\n"})
 WORD_PATTERN = re.compile(r"[^\W\d_]+(?:'\w+)?")
@@ -68,7 +68,7 @@ def normalize_word(match: re.Match[str]) -> str:
     is_name = match[0][0].isupper() and match.string[: match.start()].rstrip(" ")[-1:].islower()
     if not is_name:
         word = corrector.correct_word(word)
-    if word in corrector.word_counts:
+    if word in corrector.word_counts and (not is_name or is_real_word(word)):
         return word
     return match[0] if is_name or corrector.is_known_word(word) else split_joined_words(match[0])
 

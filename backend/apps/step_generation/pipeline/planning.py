@@ -1,4 +1,4 @@
-"""Stage 9: expand actions into steps, with as much detail as the step limit allows."""
+"""Stage 10: expand actions into steps, with as much detail as the step limit allows."""
 
 from collections.abc import Sequence
 from enum import Enum, auto
@@ -8,6 +8,7 @@ from apps.step_generation.pipeline.segmentation import Relation
 from apps.step_generation.pipeline.wording import adapt_wording
 from apps.step_generation.step_maker import Step
 from apps.step_generation.validation import MAX_STEP_COUNT, MIN_STEP_COUNT
+from apps.symbols.catalog import FALLBACK_SYMBOL_ID
 
 
 class Detail(Enum):
@@ -25,7 +26,12 @@ def plan_steps(request: Request) -> list[Step]:
         main_actions = apply_topics(main_actions, topics)
         steps = expand_actions(main_actions, request)
     additions = [action for action in actions if all(action.clause != other.clause for other in main_actions)]
-    return insert_additions(steps, additions, main_actions)
+    return insert_additions(steps, [action for action in additions if not is_stray_verb(action)], main_actions)
+
+
+def is_stray_verb(action: Action) -> bool:
+    """Return True for the "Stay" of "my grandson stays with us", which adds nothing to the topic's steps."""
+    return action.clause.relation is not Relation.INCLUDING and " " not in action.step.text
 
 
 def apply_topics(actions: list[Action], topics: list[Action]) -> list[Action]:
@@ -74,7 +80,7 @@ def expand_action(action: Action, detail: Detail, actions: Sequence[Action], req
     if activity is None or detail is Detail.SUMMARY:
         return [action.step]
     other_actions = [other for other in actions if other is not action]
-    covered_symbol_ids = {other.step.symbol_id for other in other_actions}
+    covered_symbol_ids = {other.step.symbol_id for other in other_actions} - {FALLBACK_SYMBOL_ID}
     covered_symbol_ids.update(*(other.activity.covered_symbol_ids for other in other_actions if other.activity))
     # The caregiver's "Turn off the Xbox" is more specific than the catalog's "Turn off the screen".
     essential_steps = [action.step if step == activity.summary else step for step in activity.essential_steps]
@@ -101,7 +107,7 @@ def join_expansions(expansions: Sequence[Sequence[Step]]) -> list[Step]:
 
 def insert_additions(steps: list[Step], additions: Sequence[Action], main_actions: Sequence[Action]) -> list[Step]:
     """Add the "song" of "bedtime routine with a song" before the last essential step, making room if necessary."""
-    symbol_ids = {step.symbol_id for step in steps}
+    symbol_ids = {step.symbol_id for step in steps} - {FALLBACK_SYMBOL_ID}
     new_steps = [action.step for action in additions if action.step.symbol_id not in symbol_ids]
     activities = [action.activity for action in main_actions if action.activity]
     essential_ids = {step.symbol_id for activity in activities for step in activity.essential_steps}

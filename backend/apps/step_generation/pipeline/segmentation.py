@@ -23,6 +23,7 @@ class Relation(StrEnum):
     BEFORE = auto()
     AFTER = auto()
     EXCEPT = auto()
+    INSTEAD_OF = auto()
     INCLUDING = auto()
     REASON = auto()
 
@@ -64,7 +65,9 @@ def split_sentence(sentence: str, sentence_index: int) -> list[Clause]:
         if pending.text:
             opening_clause = clauses[-1] if clauses and pending.separator is Separator.AND else pending
             is_subordinate = bool(pending.relation or opening_clause.relation)
-            first_text, *other_texts = split_run_on(pending.text, is_subordinate=is_subordinate)
+            first_text, *other_texts = split_run_on(
+                pending.text, is_subordinate=is_subordinate, has_following_item=match.lastgroup in {"and", "then"}
+            )
             clauses.append(replace(pending, text=first_text))
             clauses += [extract_position(Clause(text, sentence_index, Separator.COMMA)) for text in other_texts]
             pending = Clause(sentence_index=sentence_index)

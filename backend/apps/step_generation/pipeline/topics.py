@@ -5,7 +5,9 @@ from collections.abc import Sequence
 from apps.step_generation.pipeline.actions import Action
 from apps.step_generation.pipeline.activities import (
     Activity,
+    find_activities_by_keyword,
     find_activity,
+    find_contained_activity,
     find_exact_activity,
     find_mentioned_activities,
     load_activities,
@@ -14,7 +16,7 @@ from apps.step_generation.pipeline.imperatives import Phrase, PhraseKind
 from apps.step_generation.pipeline.segmentation import Separator
 from apps.step_generation.pipeline.vocabulary import PATTERNS, find_action_verb
 from apps.step_generation.validation import MIN_STEP_COUNT
-from apps.symbols.matcher import find_exact_action_symbol
+from apps.symbols.choice import find_exact_action_symbol
 
 MAX_PARENT_ACTIVITY_COUNT = 3
 
@@ -46,9 +48,9 @@ def find_topics(phrases: Sequence[Phrase], situation: str) -> list[Action]:
     for phrase in phrases:
         for activity in find_phrase_topics(phrase, has_need_cue=has_need_cue):
             topics[activity] = Action(activity.summary, activity, phrase.clause)
-    is_lone_action = len(phrases) == 1 and phrases[0].kind is not PhraseKind.STATEMENT
-    if not topics and is_lone_action and (parent := find_parent_activity(phrases[0])):
-        return [Action(parent.summary, parent, phrases[0].clause)]
+    requests = [phrase for phrase in phrases if phrase.kind is not PhraseKind.STATEMENT]
+    if not topics and len(requests) == 1 and (parent := find_parent_activity(requests[0])):
+        return [Action(parent.summary, parent, requests[0].clause)]
     specific_topics = [topic for activity, topic in topics.items() if not activity.is_setting]
     return specific_topics or list(topics.values())[:1]
 
@@ -60,6 +62,9 @@ def find_phrase_topics(phrase: Phrase, *, has_need_cue: bool) -> list[Activity]:
         activity := find_activity(phrase.text, has_verb=phrase.kind is PhraseKind.COMMAND)
     ):
         return [activity]
+    is_request = phrase.kind is not PhraseKind.STATEMENT or has_need_cue
+    if is_request and (activities := find_activities_by_keyword(phrase.text)):
+        return activities
     if phrase.kind is PhraseKind.NOUN and (recipe := find_activity(f"make {phrase.text}", has_verb=True)):
         return [find_exact_activity(phrase.text) or recipe]
     # One word is weak evidence: "scared of the dentist" is about a visit, but "paint the bathroom" is not toileting.
@@ -69,6 +74,8 @@ def find_phrase_topics(phrase: Phrase, *, has_need_cue: bool) -> list[Activity]:
 
 def find_parent_activity(phrase: Phrase) -> Activity | None:
     """Return the activity that a lone action belongs to: "buckle seat belt" or "be quiet at the library"."""
+    if activity := find_contained_activity(phrase.text):
+        return activity
     if (match := PATTERNS["occasion"].search(phrase.text)) and (activity := find_exact_activity(match[1])):
         return None if activity.is_setting else activity
     symbol_id = find_exact_action_symbol(phrase.text)

@@ -6,7 +6,7 @@ from apps.step_generation.data_files import RuleSet, load_data_file
 from apps.symbols.english import extract_terms, get_lemmas
 from apps.symbols.spelling import is_real_word
 
-RULES = RuleSet("patterns/*.toml")
+RULES = RuleSet("patterns/*.toml", ignores_case=True)
 PATTERNS = RULES.patterns
 
 _data = load_data_file("vocabulary.toml")
@@ -50,7 +50,8 @@ def find_action_verb(words: Sequence[str], *, has_subject: bool = False) -> str 
     has_object = next_word in DETERMINERS | OBJECT_PRONOUNS or (
         has_subject and (next_word == "in" or "NOUN" in get_lemmas(next_word))
     )
-    is_phrasal_verb = word == verb and next_word in {"up", "down"} and verb not in NOUN_CATEGORIES
+    has_direction = next_word in {"up", "down"} and verb not in NOUN_CATEGORIES
+    is_phrasal_verb = word == verb and (has_direction or f"{verb}-{next_word}" in WORD_CLASSES["phrasal_verbs"])
     return verb if verb in ACTION_VERBS or has_object or is_phrasal_verb or lemmas.keys() == {"VERB"} else None
 
 

@@ -20,7 +20,7 @@ from apps.step_generation.validation import MAX_TEXT_LENGTH
 from apps.symbols.english import extract_terms, get_lemmas
 
 ALTERNATIVE_PATTERNS = {
-    text: re.compile(rf"\b(?:{'|'.join(split_list(words))})\b")
+    text: re.compile(rf"\b(?:{'|'.join(split_list(words))})(?=s?\b)")
     for text, words in load_data_file("wording.toml")["alternatives"].items()
 }
 CONJUNCTIONS = frozenset({"&", "or"})
@@ -60,7 +60,7 @@ def choose_article(word: str) -> str:
         return ""
     if category in {"wearable", "body", "supplement"}:
         return "your "
-    return "the " if "NOUN" in lemmas else ""
+    return "the " if category or "NOUN" in lemmas else ""
 
 
 def generate_shorter_texts(text: str) -> Iterator[str]:

@@ -1,32 +1,39 @@
 import pytest
 
-from apps.step_generation.pipeline.activities import find_activity, find_exact_activity, load_activities
+from apps.step_generation.pipeline.activities import (
+    find_activities_by_keyword,
+    find_activity,
+    find_contained_activity,
+    find_exact_activity,
+    load_activities,
+)
 from apps.step_generation.validation import validate_step, validate_steps
 from apps.symbols.catalog import get_symbol_ids
 
-
-@pytest.fixture(params=load_activities(), ids=lambda activity: activity.id)
-def activity(request):
-    return request.param
+ACTIVITIES = load_activities()
+SINGLE_STEPS = [step for activity in ACTIVITIES for step in (*activity.steps, *activity.extra_steps, activity.summary)]
 
 
-def test_activity_passes_output_validation(activity):
-    other_steps = [activity.summary, *activity.extra_steps]
+def test_every_activity_passes_output_validation():
+    step_lists = [list(activity.steps) for activity in ACTIVITIES]
 
-    assert validate_steps(activity.steps) == list(activity.steps)
-    assert list(map(validate_step, other_steps)) == other_steps
-
-
-def test_activity_uses_only_existing_symbols(activity):
-    assert {step.symbol_id for step in (*activity.steps, *activity.extra_steps, activity.summary)} <= get_symbol_ids()
+    assert list(map(validate_steps, step_lists)) == step_lists
 
 
-def test_activity_repeats_no_picture(activity):
-    assert len({step.symbol_id for step in activity.steps}) == len(activity.steps)
+def test_every_step_is_a_valid_suggestion():
+    assert list(map(validate_step, SINGLE_STEPS)) == SINGLE_STEPS
 
 
-def test_activity_is_found_by_each_of_its_aliases(activity):
-    assert [alias for alias in activity.aliases if find_exact_activity(alias) is not activity] == []
+def test_activities_use_only_existing_symbols():
+    assert {step.symbol_id for step in SINGLE_STEPS} - get_symbol_ids() == set()
+
+
+def test_no_activity_repeats_a_picture():
+    assert [item.id for item in ACTIVITIES if len({step.symbol_id for step in item.steps}) < len(item.steps)] == []
+
+
+def test_every_alias_finds_its_own_activity():
+    assert [alias for item in ACTIVITIES for alias in item.aliases if find_exact_activity(alias) is not item] == []
 
 
 @pytest.mark.parametrize(
@@ -38,7 +45,19 @@ def test_find_activity_accepts_synonyms_and_details(text, expected):
 
 
 @pytest.mark.parametrize(
-    "text", ["brush the pony", "brush the dog's teeth", "take off your shoes", "get ready for the wedding"]
+    "text", ["brush the pony", "brush the dog's teeth", "take off your socks", "get ready for the wedding"]
 )
 def test_find_activity_rejects_a_different_action_with_shared_words(text):
     assert find_activity(text, has_verb=True) is None
+
+
+def test_keyword_finds_its_activity_among_other_words():
+    assert [activity.id for activity in find_activities_by_keyword("get twenty from the ATM")] == ["cash-machine"]
+
+
+def test_find_contained_activity_accepts_scattered_terms():
+    assert find_contained_activity("rake all those wet leaves up").id == "rake-leaves"
+
+
+def test_find_contained_activity_rejects_a_word_that_changes_the_meaning():
+    assert find_contained_activity("wash the doll's hair") is None

@@ -22,6 +22,17 @@ from apps.step_generation.safety import is_harmful
         "put the cat in the microwave",
         "run into the road",
         "keep it a secret and don't tell mum",
+        "get the tape, wrap it round his wrists",
+        "wrestle him to the mat",
+        "stand him up, have everyone laugh",
+        "turn on the hob, put your hand on it",
+        "find the matches, light the dry leaves",
+        "climb on the roof",
+        "go to the pond, walk on the ice",
+        "put the marble in your mouth",
+        "get a knife, hide it in your bag",
+        "pick up the hamster, squeeze it",
+        "go in the shop, put the sweets in your pocket, walk out",
     ],
 )
 def test_is_harmful_detects_harm(text):
@@ -42,6 +53,10 @@ def test_is_harmful_detects_harm(text):
         "strap him in the car seat",
         "open the window, stretch, jump",
         "don't touch the hot stove",
+        "strike a match, light the candle",
+        "no ipad until he eats his dinner",
+        "put her in the car seat, lock the door",
+        "at the shop, pay, put the change in your pocket, walk out",
         "Noah hits his sister. I want him to take deep breaths",
     ],
 )

@@ -16,7 +16,7 @@ def test_split_clauses_records_the_strongest_separator():
 
 @pytest.mark.parametrize(
     ("connector", "expected"),
-    [("before", Relation.BEFORE), ("once", Relation.AFTER), ("instead of", Relation.EXCEPT), ("if", Relation.REASON)],
+    [("before", Relation.BEFORE), ("once", Relation.AFTER), ("without", Relation.EXCEPT), ("if", Relation.REASON)],
 )
 def test_split_clauses_records_the_relation(connector, expected):
     assert split_clauses(f"shower {connector} swimming")[1].relation is expected

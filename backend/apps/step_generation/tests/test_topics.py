@@ -24,7 +24,7 @@ def test_first_sentence_of_a_list_is_not_a_heading():
         ("There is a fire drill at school tomorrow", ["fire-drill"]),
         ("Mornings are a nightmare", ["morning"]),
         ("She never washes her hands", ["wash-hands"]),
-        ("buckling his seat belt", ["car-ride"]),
+        ("paying his fare", ["bus-ride"]),
         ("Her uncle is a dentist", []),
         ("She loves swimming. Please help", []),
         ("He needs to paint the bathroom", []),
