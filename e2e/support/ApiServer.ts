@@ -1,5 +1,6 @@
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { statSync } from 'node:fs';
 import { mkdtemp, open, readdir, readFile, rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
@@ -81,10 +82,12 @@ export class ApiServer {
   /** Returns the raw emails sent to `address`, oldest first. */
   async readEmails(address: string): Promise<string[]> {
     const emailDirectory = path.join(this.directory, 'emails');
-    const fileNames = (await readdir(emailDirectory).catch(() => [])).sort();
-    const emails = await Promise.all(
-      fileNames.map((fileName) => readFile(path.join(emailDirectory, fileName), 'utf8')),
-    );
+    const fileNames = await readdir(emailDirectory).catch(() => []);
+    // File names do not order the emails of one second.
+    const filePaths = fileNames
+      .map((fileName) => path.join(emailDirectory, fileName))
+      .sort((first, second) => statSync(first).mtimeMs - statSync(second).mtimeMs);
+    const emails = await Promise.all(filePaths.map((filePath) => readFile(filePath, 'utf8')));
     return emails.filter((email) => email.includes(`To: ${address}`));
   }
 

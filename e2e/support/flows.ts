@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, type Page } from '@playwright/test';
 
 import { PASSWORD, PIN, type ApiClient } from './ApiClient';
@@ -6,12 +8,29 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 
+export async function submitCredentials(page: Page, email: string, password = PASSWORD): Promise<void> {
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', password);
+  await pressButton(page, 'Sign in');
+}
+
+/** Creates an account and the learner "Bean" through the UI. Ends on the learner list. */
+export async function signUpWithLearner(page: Page): Promise<void> {
+  await page.goto('/');
+  await pressButton(page, 'Create account');
+  await fillField(page, 'Your name', 'Sam');
+  await fillField(page, 'Email', `${randomUUID()}@example.test`);
+  await fillField(page, 'Password', PASSWORD);
+  await pressButton(page, 'Create account');
+  await pressButton(page, 'Add a learner');
+  await fillField(page, 'Nickname', 'Bean');
+  await pressButton(page, 'Add learner');
+}
+
 /** Ends on the learner list. */
 export async function signIn(page: Page, { email }: Pick<ApiClient, 'email'>, password = PASSWORD): Promise<void> {
   await page.goto('/sign-in');
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await pressButton(page, 'Sign in');
+  await submitCredentials(page, email, password);
   await page.waitForURL('/learners');
 }
 

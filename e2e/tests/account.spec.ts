@@ -2,7 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { readEmailedCode } from '../support/emails';
 import { expect, test } from '../support/fixtures';
-import { expectCard, fillField, linkPhone, openLearnerHome, pressButton, signIn } from '../support/flows';
+import {
+  expectCard,
+  expectHeading,
+  fillField,
+  linkPhone,
+  openLearnerHome,
+  pressButton,
+  signIn,
+} from '../support/flows';
 
 function readStorage(page: Page) {
   return page.evaluate(() => Object.values(localStorage).join('\n').replaceAll('\\', ''));
@@ -42,7 +50,7 @@ test('deleting the account unlinks its learner’s phone', async ({ page, second
   await fillField(page, 'Type DELETE to confirm', 'DELETE');
   await pressButton(page, 'Delete my account');
 
-  await expect(secondPage.getByRole('heading', { name: 'This phone is no longer linked' })).toBeVisible();
+  await expectHeading(secondPage, 'This phone is no longer linked');
   await expect(page).toHaveURL('/welcome');
   await expect(page.getByText('You were signed out')).toBeHidden();
 });
@@ -55,7 +63,7 @@ test('deleting a learner returns to the list without them', async ({ page, careg
   page.once('dialog', (dialog) => dialog.accept());
   await pressButton(page, 'Delete Bean');
 
-  await expect(page.getByRole('heading', { name: 'Who are the cards for?' })).toBeVisible();
+  await expectHeading(page, 'Who are the cards for?');
 });
 
 test('the code from the sign-up email confirms the address', async ({ page, caregiver, server }) => {

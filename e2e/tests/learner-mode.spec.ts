@@ -1,6 +1,20 @@
-import { PASSWORD } from '../support/ApiClient';
+import type { Page } from '@playwright/test';
+
 import { expect, test } from '../support/fixtures';
-import { completeCard, enterPin, expectCard, openLearnerMode, openPinPad, pressButton } from '../support/flows';
+import {
+  completeCard,
+  enterPin,
+  expectCard,
+  openLearnerMode,
+  openPinPad,
+  pressButton,
+  submitCredentials,
+} from '../support/flows';
+
+/** Stops the page's clock. `pauseAt` rejects a past time, so the margin covers a slow machine. */
+async function pauseClock(page: Page) {
+  await page.clock.pauseAt(Date.now() + 30_000);
+}
 
 test.beforeEach(async ({ page, caregiver }) => {
   const learner = await caregiver.createLearner();
@@ -24,13 +38,16 @@ test(
   async ({ page }) => {
     const digitKey = page.getByRole('button', { name: '2', exact: true });
     await openPinPad(page);
+    await pauseClock(page);
 
     await enterPin(page, '1111'.repeat(5));
     await expect(digitKey).toBeDisabled();
-    await page.clock.fastForward(50_000);
-    await expect(page.getByText(/Try again in (\d|10) seconds/)).toBeVisible();
+    await page.clock.fastForward(59_000);
+    await expect(page.getByText('Try again in 1 second.')).toBeVisible();
     await expect(digitKey).toBeDisabled();
-    await page.clock.fastForward(10_000);
+    await page.clock.fastForward(1000);
+    await expect(digitKey).toBeEnabled();
+    await page.clock.resume();
     await enterPin(page);
 
     await expect(page.getByRole('button', { name: 'Start learner mode' })).toBeVisible();
@@ -48,7 +65,7 @@ test('Done shows the next card while its request is unanswered', async ({ page, 
 });
 
 test('a double tap on Done checks one card', async ({ page }) => {
-  await page.clock.pauseAt(Date.now() + 5000);
+  await pauseClock(page);
 
   await page.getByRole('button', { name: 'Done' }).dblclick();
 
@@ -79,9 +96,7 @@ test('a corrupt schedule cache recovers by syncing and keeps the unsent check', 
 test('a forgotten PIN is replaced after a fresh sign-in', async ({ page, caregiver }) => {
   await openPinPad(page);
   await pressButton(page, 'Forgot the code? Sign in');
-  await page.getByLabel('Email', { exact: true }).fill(caregiver.email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await pressButton(page, 'Sign in');
+  await submitCredentials(page, caregiver.email);
   await enterPin(page, '9753'.repeat(2));
   await pressButton(page, 'Start learner mode');
 

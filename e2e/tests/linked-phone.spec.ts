@@ -1,4 +1,3 @@
-import { PASSWORD } from '../support/ApiClient';
 import { expect, test } from '../support/fixtures';
 import {
   completeCard,
@@ -11,6 +10,7 @@ import {
   openPinPad,
   pressButton,
   readAccessCode,
+  submitCredentials,
 } from '../support/flows';
 import { fillNewRoutine } from '../support/routineFlows';
 
@@ -89,6 +89,7 @@ test('a phone unlinked while offline still uploads its earlier checks', async ({
   await caregiver.scheduleRoutine(learner.id);
   await linkPhone(learnerPage, caregiver, learner.id);
   await openLearnerHome(page, caregiver, learner.id);
+  await expectCard(learnerPage, 'Turn on the water');
   await learnerPage.context().setOffline(true);
   await completeCard(learnerPage, 'Turn on the water');
 
@@ -124,9 +125,7 @@ test('a sign-in on the linked phone ends after 5 idle minutes', async ({ page, c
   await enterPin(page);
   await pressButton(page, 'Sign in to edit');
   await page.clock.fastForward('04:00');
-  await page.getByLabel('Email', { exact: true }).fill(caregiver.email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await pressButton(page, 'Sign in');
+  await submitCredentials(page, caregiver.email);
   await expect(page.getByRole('tab', { name: 'Routines' })).toBeVisible();
 
   await page.clock.fastForward('04:00');

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
 import { completeCard, enterPin, expectHeading, openLearnerHome, openLearnerMode, openPinPad } from '../support/flows';
+import { getDate, waitForStableDate } from '../support/timeZone';
 
 async function leaveLearnerMode(page: Page) {
   await openPinPad(page);
@@ -53,12 +54,9 @@ test.describe('a caregiver in Los Angeles', () => {
 
   test('sees the date and check times of a learner in Auckland', async ({ page, caregiver }) => {
     const timeZone = 'Pacific/Auckland';
+    await waitForStableDate(timeZone);
     const learner = await caregiver.createLearner({ timeZone });
-    const entry = await caregiver.scheduleRoutine(
-      learner.id,
-      {},
-      { date: new Date().toLocaleDateString('en-CA', { timeZone }) },
-    );
+    const entry = await caregiver.scheduleRoutine(learner.id, {}, { date: getDate(0, timeZone) });
     await caregiver.checkCards(entry, 1);
     const { completions } = await caregiver.sendRequest<typeof entry>('GET', `/schedule/${entry.id}`);
     const checkedAt = new Date(completions[0]!.checked_at);

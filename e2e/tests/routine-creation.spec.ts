@@ -1,6 +1,13 @@
-import { ApiClient, PASSWORD } from '../support/ApiClient';
 import { expect, test } from '../support/fixtures';
-import { completeCard, enterPin, expectCard, openLearnerHome, pressButton } from '../support/flows';
+import {
+  completeCard,
+  enterPin,
+  expectCard,
+  expectHeading,
+  openLearnerHome,
+  pressButton,
+  signUpWithLearner,
+} from '../support/flows';
 import { approveAndStart, fillNewRoutine, getCardButtons, openNewRoutine } from '../support/routineFlows';
 
 test(
@@ -12,7 +19,7 @@ test(
     await fillNewRoutine(page, 'Good morning', 'wash face and get dressed in the morning');
     await pressButton(page, 'Make steps');
 
-    await expect(page.getByRole('heading', { name: 'Review cards' })).toBeVisible();
+    await expectHeading(page, 'Review cards');
     await expect(page.getByText('Waiting for review')).toBeVisible();
     const cardCount = await getCardButtons(page).count();
     expect(cardCount).toBeGreaterThanOrEqual(3);
@@ -40,7 +47,7 @@ test(
     expect(sentBodies.join()).not.toContain('5551234567');
 
     await pressButton(page, 'Send anyway');
-    await expect(page.getByRole('heading', { name: 'Review cards' })).toBeVisible();
+    await expectHeading(page, 'Review cards');
     expect(sentBodies.join()).toContain('5551234567');
   },
 );
@@ -91,16 +98,8 @@ test('a card added by hand gets a picture for its words', async ({ page, caregiv
   await expect(getCardButtons(page).getByTestId('symbol-brush-teeth')).toBeVisible();
 });
 
-test('a new user gets from sign-up to the reward screen', async ({ page, server }) => {
-  await page.goto('/');
-  await pressButton(page, 'Create account');
-  await page.getByLabel('Your name').fill('Sam');
-  await page.getByLabel('Email', { exact: true }).fill(new ApiClient(server.url).email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await pressButton(page, 'Create account');
-  await pressButton(page, 'Add a learner');
-  await page.getByLabel('Nickname', { exact: true }).fill('Bean');
-  await pressButton(page, 'Add learner');
+test('a new user gets from sign-up to the reward screen', async ({ page }) => {
+  await signUpWithLearner(page);
   await pressButton(page, /^Bean/);
 
   await pressButton(page, 'New routine');
@@ -114,6 +113,6 @@ test('a new user gets from sign-up to the reward screen', async ({ page, server 
   await enterPin(page);
   for (const text of cardTexts) await completeCard(page, text);
 
-  await expect(page.getByRole('heading', { name: 'All done!' })).toBeVisible();
+  await expectHeading(page, 'All done!');
   await expect(page.getByText('One cookie')).toBeVisible();
 });

@@ -1,11 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { PASSWORD } from '../support/ApiClient';
 import { readEmailedCode, readEmailedLink, verifyEmail } from '../support/emails';
 import { expect, test } from '../support/fixtures';
-import { fillField, pressButton, requestMagicLink, signIn } from '../support/flows';
+import {
+  expectHeading,
+  fillField,
+  pressButton,
+  requestMagicLink,
+  signIn,
+  signUpWithLearner,
+  submitCredentials,
+} from '../support/flows';
 
 const NEW_PASSWORD = 'a-brand-new-password';
 
@@ -21,30 +27,19 @@ async function resolveDeepLink(page: Page, emailedLink: string) {
 }
 
 function expectLearnerList(page: Page) {
-  return expect(page.getByRole('heading', { name: 'Learners' })).toBeVisible();
+  return expectHeading(page, 'Learners');
 }
 
 test('a new user signs up and adds a learner with 0/0 progress', { tag: '@acceptance' }, async ({ page }) => {
-  await page.goto('/');
-  await pressButton(page, 'Create account');
-  await fillField(page, 'Your name', 'Sam');
-  await fillField(page, 'Email', `${randomUUID()}@example.test`);
-  await fillField(page, 'Password', PASSWORD);
-  await pressButton(page, 'Create account');
-
-  await pressButton(page, 'Add a learner');
-  await fillField(page, 'Nickname', 'Bean');
-  await pressButton(page, 'Add learner');
+  await signUpWithLearner(page);
 
   await expect(page.getByRole('button', { name: /^Bean/ })).toContainText('0/0');
 });
 
 test('wrong credentials show a message and keep the input', async ({ page, caregiver }) => {
   await page.goto('/sign-in');
-  await fillField(page, 'Email', caregiver.email);
-  await fillField(page, 'Password', 'not-the-password');
 
-  await pressButton(page, 'Sign in');
+  await submitCredentials(page, caregiver.email, 'not-the-password');
 
   await expect(page.getByRole('alert')).toContainText(/email or password/i);
   await expect(page.getByLabel('Email', { exact: true })).toHaveValue(caregiver.email);
@@ -78,7 +73,7 @@ test.describe('with a verified address', () => {
     await expectLearnerList(page);
     await secondPage.goto(deepLink);
 
-    await expect(secondPage.getByRole('heading', { name: 'This link has expired' })).toBeVisible();
+    await expectHeading(secondPage, 'This link has expired');
   });
 
   test('the emailed code signs in', async ({ page, caregiver, server }) => {

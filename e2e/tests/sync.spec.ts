@@ -1,8 +1,14 @@
+import type { Page } from '@playwright/test';
+
 import { expect, test } from '../support/fixtures';
 import { completeCard, expectCard, linkPhone, openLearnerHome, pressButton } from '../support/flows';
 import { getDate } from '../support/timeZone';
 
 const REWARD_ALERT = { title: 'Bean finished Good morning', body: 'Reward earned: Play ball outside' };
+
+function readAlerts(page: Page) {
+  return page.evaluate(() => window.pictostepLog.notifications);
+}
 
 test(
   'two cards checked offline appear in Progress after reconnecting',
@@ -11,6 +17,7 @@ test(
     const learner = await caregiver.createLearner();
     await caregiver.scheduleRoutine(learner.id);
     await linkPhone(learnerPage, caregiver, learner.id);
+    await expectCard(learnerPage, 'Turn on the water');
     await openLearnerHome(page, caregiver, learner.id);
     await page.getByRole('tab', { name: 'Progress' }).click();
 
@@ -79,8 +86,9 @@ test('the caregiver sees each check live, then one alert for the reward', async 
   await completeCard(learnerPage, 'Put on your shirt');
 
   await expect(page.getByRole('button', { name: /^Good morning, 4 of 4 done, reward earned/ })).toBeVisible();
+  await expect.poll(() => readAlerts(page)).not.toEqual([]);
   await expect.poll(() => caregiver.sendRequest('GET', '/notifications')).toEqual([]);
-  expect(await page.evaluate(() => window.pictostepLog.notifications)).toEqual([REWARD_ALERT]);
+  expect(await readAlerts(page)).toEqual([REWARD_ALERT]);
 });
 
 test('a reward earned while the app is closed alerts at its next opening', async ({ page, caregiver }) => {
@@ -95,5 +103,5 @@ test('a reward earned while the app is closed alerts at its next opening', async
   await caregiver.checkCards(entry);
   await page.goto('/');
 
-  await expect.poll(() => page.evaluate(() => window.pictostepLog.notifications)).toEqual([REWARD_ALERT]);
+  await expect.poll(() => readAlerts(page)).toEqual([REWARD_ALERT]);
 });
