@@ -1,4 +1,4 @@
-export const durations = { fast: 150, normal: 220, slow: 300 } as const;
+export const ANIMATION_DURATION_MS = 300;
 
 /** A critically damped spring: it settles without overshoot. */
-export const springConfig = { duration: durations.slow, dampingRatio: 1 } as const;
+export const springConfig = { duration: ANIMATION_DURATION_MS, dampingRatio: 1 } as const;

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { spacing } from '@/constants/layout';
@@ -7,7 +7,6 @@ import { Screen, useScrollContentStyle, type ScreenProps } from './Screen';
 
 interface ListScreenProps<Item> extends Omit<FlatListProps<Item>, 'onRefresh'>, Omit<ScreenProps, 'children'> {
   onRefresh: () => PromiseLike<unknown>;
-  ref?: Ref<FlatList<Item>>;
 }
 
 /** A Screen whose content is a virtualized list with pull to refresh. */

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { radius } from '@/constants/layout';
-import { durations } from '@/constants/motion';
+import { ANIMATION_DURATION_MS } from '@/constants/motion';
 import { createStyleHook } from '@/hooks/useColors';
 
 interface ProgressBarProps {
@@ -16,7 +16,7 @@ export function ProgressBar({ doneCount, totalCount }: ProgressBarProps): ReactN
   const styles = useStyles();
   const percent = totalCount === 0 ? 0 : (100 * doneCount) / totalCount;
   const widthStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${percent}%` as const, { duration: durations.slow }),
+    width: withTiming(`${percent}%` as const, { duration: ANIMATION_DURATION_MS }),
   }));
   return (
     <View aria-hidden style={styles.track}>

@@ -7,21 +7,15 @@ import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 
-interface AuthScreenProps extends ScreenProps {
+interface AuthScreenProps extends Omit<ScreenProps, 'footer'> {
   title: string;
   description: string;
 }
 
 /** The frame of a sign-in step: a large title and one sentence above its form. */
-export function AuthScreen({
-  title,
-  description,
-  header = <ScreenHeader />,
-  footer,
-  children,
-}: AuthScreenProps): ReactNode {
+export function AuthScreen({ title, description, header = <ScreenHeader />, children }: AuthScreenProps): ReactNode {
   return (
-    <ScrollScreen header={header} footer={footer}>
+    <ScrollScreen header={header}>
       <View style={styles.introduction}>
         <Text role="heading" variant="title">
           {title}

@@ -1,5 +1,5 @@
 import type { PictureSource } from '@/components/features/pictures/Picture';
-import type { Completion, Reward, SnapshotCard, SyncEntry } from '@/services/api/generated';
+import type { Completion, SnapshotCard, SyncEntry } from '@/services/api/generated';
 import type { ManualStart } from '@/store/slices/learnerActivitySlice';
 import { compareCheckTimes, getEntryProgress, type EntryProgress } from '@/utils/progress';
 
@@ -46,8 +46,4 @@ export function formatStepPosition({ currentCardIndex, totalCount }: RoutineStat
 /** Routines often begin and end alike ("Go to the sink"), so the middle card represents one best. */
 export function getCoverPicture({ entry: { snapshot } }: RoutineState): PictureSource {
   return snapshot.cards[Math.floor((snapshot.cards.length - 1) / 2)] ?? snapshot.reward;
-}
-
-export function isRewardSet({ text, symbol_id, image_id }: Reward): boolean {
-  return text !== '' || symbol_id !== null || image_id !== null;
 }

@@ -5,6 +5,7 @@ import { buildCards, buildRoutine } from '@/test/factories';
 import { delayResponse, ErrorResponse } from '@/test/FakeServer';
 import { advanceTime, enterText, pressButton } from '@/test/renderApp';
 import { renderRoutineEditor, SAVE_ROUTE } from '@/test/renderRoutineEditor';
+import { NO_REWARD } from '@/utils/reward';
 
 jest.mock('@/services/device/photoPicker', () => ({
   pickPhoto: jest.fn(async () => ({ status: 'picked', uri: 'file:///encoded.jpg' })),
@@ -12,7 +13,6 @@ jest.mock('@/services/device/photoPicker', () => ({
 
 const SUGGESTIONS = { 'Have a snack': ['cookie', 'popcorn'], 'Ride home': ['bicycle'] };
 const SUGGESTION_DELAY_MS = 3000;
-const NO_REWARD = { text: '', symbol_id: null, image_id: null };
 
 function suggestSymbols({ body }) {
   return { symbol_ids: SUGGESTIONS[body.text] ?? [] };

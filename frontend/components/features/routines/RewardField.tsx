@@ -8,8 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Reward } from '@/services/api/generated';
+import { isRewardSet, NO_REWARD } from '@/utils/reward';
 
-import { hasReward, NO_REWARD } from './reward';
 import { RewardTile } from './RewardTile';
 
 interface RewardFieldProps {
@@ -46,7 +46,7 @@ export function RewardField({ reward, error, onChange, isDisabled, ref }: Reward
           </Touchable>
         }
         trailing={
-          hasReward(reward) && (
+          isRewardSet(reward) && (
             <IconButton
               label="Remove reward"
               isDisabled={isDisabled}

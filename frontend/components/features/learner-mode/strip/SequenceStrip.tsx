@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PictureTile } from '@/components/features/pictures/PictureTile';
+import { isRewardSet } from '@/utils/reward';
 
 import { PictureStrip } from './PictureStrip';
-import { isRewardSet, type RoutineState } from '../routineState';
+import type { RoutineState } from '../routineState';
 import { getSequenceLayout } from './sequenceLayout';
 import { STRIP_GAP } from './stripGeometry';
 import { useLearnerLayout } from '../useLearnerLayout';

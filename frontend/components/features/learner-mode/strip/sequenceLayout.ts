@@ -1,4 +1,6 @@
-import { isRewardSet, type RoutineState } from '../routineState';
+import { isRewardSet } from '@/utils/reward';
+
+import type { RoutineState } from '../routineState';
 import type { LearnerLayout } from '../useLearnerLayout';
 import { getFittedTileSize, STRIP_GAP, type StripLayout } from './stripGeometry';
 

@@ -4,9 +4,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { PictureTile } from '@/components/features/pictures/PictureTile';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
+import { isRewardSet } from '@/utils/reward';
 
 import { RewardPicture } from './RewardPicture';
-import { isRewardSet, type RoutineState } from '../routineState';
+import type { RoutineState } from '../routineState';
 import { SpokenMessage } from './SpokenMessage';
 import { DayStrip } from '../strip/DayStrip';
 import { useLearnerLayout } from '../useLearnerLayout';

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { isRewardSet } from '@/utils/reward';
+
 import { LargeButton } from './LargeButton';
 import { RewardPicture } from './RewardPicture';
-import { isRewardSet, type RoutineState } from '../routineState';
+import type { RoutineState } from '../routineState';
 import { Sentence } from './Sentence';
 import { SpokenMessage } from './SpokenMessage';
 import { DayStrip } from '../strip/DayStrip';

@@ -10,8 +10,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/layout';
 import type { Routine } from '@/services/api/generated';
+import { getRewardLabel } from '@/utils/reward';
 
-import { getRewardLabel } from '../reward';
 import { RewardTile } from '../RewardTile';
 import { MAX_CARD_COUNT } from '../routineRules';
 import { GENERATION_LABELS, type GenerationMode } from './GenerationSheet';

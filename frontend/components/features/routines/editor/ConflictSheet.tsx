@@ -5,8 +5,8 @@ import { Sheet } from '@/components/layout/Sheet';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
+import { getRewardLabel } from '@/utils/reward';
 
-import { getRewardLabel } from '../reward';
 import { RewardTile } from '../RewardTile';
 import { resolveConflict } from './editorState';
 import type { PartId } from './mergeContent';

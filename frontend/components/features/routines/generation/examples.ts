@@ -1,5 +1,6 @@
+import { isRewardSet } from '@/utils/reward';
+
 import { isSameCard } from '../editor/routineContent';
-import { hasReward } from '../reward';
 import type { NewRoutineValues } from './newRoutineForm';
 
 interface RoutineExample extends Omit<NewRoutineValues, 'id'> {
@@ -41,7 +42,7 @@ export function applyExample(values: NewRoutineValues, example: RoutineExample):
     return isReplaceable ? example[name] : values[name];
   }
   const isRewardReplaceable =
-    !hasReward(values.reward) || ROUTINE_EXAMPLES.some(({ reward }) => isSameCard(reward, values.reward));
+    !isRewardSet(values.reward) || ROUTINE_EXAMPLES.some(({ reward }) => isSameCard(reward, values.reward));
   return {
     id: values.id,
     title: getText('title'),

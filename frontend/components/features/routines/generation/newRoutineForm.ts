@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
-import { hasReward, NO_REWARD } from '../reward';
+import { isRewardSet, NO_REWARD } from '@/utils/reward';
+
 import { rewardDraftSchema, rewardTextSchema, situationSchema, titleSchema } from '../routineRules';
 
 export const newRoutineDraftSchema = z.object({
@@ -23,5 +24,5 @@ export function createEmptyValues(id: string): NewRoutineValues {
 }
 
 export function hasInput({ title, situation_text, reward }: NewRoutineValues): boolean {
-  return title.trim() !== '' || situation_text.trim() !== '' || hasReward(reward);
+  return title.trim() !== '' || situation_text.trim() !== '' || isRewardSet(reward);
 }

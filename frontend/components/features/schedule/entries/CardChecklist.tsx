@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { isRewardSet } from '@/components/features/learner-mode/routineState';
 import { useLearner } from '@/components/features/learners/useLearner';
 import { Button } from '@/components/ui/Button';
 import { CheckMark } from '@/components/ui/CheckMark';
@@ -13,6 +12,7 @@ import { createStyleHook } from '@/hooks/useColors';
 import type { SnapshotCard } from '@/services/api/generated';
 import { useAppDispatch } from '@/store/hooks';
 import { getEntryProgress, type CardProgress } from '@/utils/progress';
+import { isRewardSet } from '@/utils/reward';
 
 import { ChecklistRow, MARKER_SIZE } from './ChecklistRow';
 import { isRewardEarned, type ApprovedEntry } from './dayEntries';
