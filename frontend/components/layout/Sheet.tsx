@@ -73,7 +73,13 @@ export function Sheet({ title, onClose, footer, isFullHeight = false, children }
               <View style={contentStyles.column}>
                 <View style={styles.grabber} />
                 <View style={styles.header}>
-                  <Text role="heading" variant="subheading" numberOfLines={2} style={styles.fill}>
+                  <Text
+                    role="heading"
+                    variant="subheading"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.4}
+                    style={styles.fill}
+                  >
                     {title}
                   </Text>
                   <IconButton label="Close" icon="close" onPress={onClose} />

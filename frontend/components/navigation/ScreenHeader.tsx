@@ -33,7 +33,14 @@ export function ScreenHeader({
         <IconButton label="Close" icon="close" onPress={onDismiss} />
       )}
       {title !== undefined && (
-        <Text role="heading" variant="row" isCentered numberOfLines={2} style={styles.title}>
+        <Text
+          role="heading"
+          variant="row"
+          isCentered
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

@@ -2,7 +2,7 @@ import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@reac
 import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { contentStyles } from '@/components/layout/contentStyles';
 import { Icon } from '@/components/ui/Icon';
@@ -10,6 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/layout';
 import { createStyleHook, useColors } from '@/hooks/useColors';
+
+const REGULAR_MIN_WIDTH = 360;
 
 interface TabBarProps extends BottomTabBarProps {
   /** The round button beside the tabs. */
@@ -19,6 +21,7 @@ interface TabBarProps extends BottomTabBarProps {
 export function TabBar({ state, descriptors, navigation, insets, action }: TabBarProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const isNarrow = useWindowDimensions().width < REGULAR_MIN_WIDTH;
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   return (
@@ -27,7 +30,7 @@ export function TabBar({ state, descriptors, navigation, insets, action }: TabBa
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.gap) }]}
     >
       <LinearGradient colors={[`${colors.background}00`, colors.background]} locations={[0, 0.6]} style={styles.fade} />
-      <View style={[contentStyles.column, styles.bar]}>
+      <View style={[contentStyles.column, styles.bar, isNarrow && styles.narrowBar]}>
         <GlassView style={[styles.capsule, !isLiquidGlassAvailable() && styles.solidCapsule]}>
           <View role="tablist" style={styles.tabs}>
             {state.routes.map((route, index) => {
@@ -71,6 +74,7 @@ const useStyles = createStyleHook((colors) => ({
   },
   fade: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
   bar: { flexDirection: 'row', gap: 10, paddingHorizontal: 16 },
+  narrowBar: { gap: 6, paddingHorizontal: spacing.small },
   capsule: { flex: 1, height: sizes.tabBar, borderRadius: sizes.tabBar / 2 },
   solidCapsule: { backgroundColor: colors.surface, boxShadow: `0 6px 20px ${colors.shadow}` },
   tabs: { flex: 1, flexDirection: 'row', paddingHorizontal: 6 },

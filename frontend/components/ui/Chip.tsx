@@ -54,6 +54,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.gap,
+    paddingVertical: spacing.tiny,
     borderRadius: radius.button,
     borderWidth: 1,
   },

@@ -14,7 +14,7 @@ export const NETWORK_ERROR: RequestError = {
 
 export const UNEXPECTED_ERROR: RequestError = {
   code: 'unexpected_error',
-  message: 'Something went wrong on our side. Please try again.',
+  message: 'Something went wrong on our side. Try again.',
   fields: {},
   reason: null,
 };

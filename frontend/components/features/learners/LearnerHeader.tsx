@@ -24,7 +24,7 @@ export function LearnerHeader({ learner, trailing }: LearnerHeaderProps): ReactN
   const identity = (
     <>
       <Avatar symbolId={learner.avatar} size={34} />
-      <Text variant="row" numberOfLines={1} style={styles.nickname}>
+      <Text variant="row" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.nickname}>
         {learner.nickname}
       </Text>
     </>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEntry, buildRoutine, TODAY } from '@/test/factories';
 import { ErrorResponse } from '@/test/FakeServer';
@@ -33,7 +33,9 @@ describe('RoutinesScreen', () => {
   it('leads from the empty state to New routine', async () => {
     const { getPathname } = await renderRoutines({ 'GET /routines': [] });
 
-    await pressButton('Make a routine');
+    const [emptyStateButton] = screen.getAllByRole('button', { name: 'New routine' });
+    fireEvent.press(emptyStateButton);
+    await screen.findByLabelText('Title');
 
     expect(getPathname()).toBe('/learner/learner-1/new-routine');
   });

@@ -43,7 +43,7 @@ export function RoutinesScreen(): ReactNode {
       title="No routines yet"
       message={`Describe a task, and Pictostep turns it into picture cards for ${learner.nickname}.`}
       action={{
-        label: 'Make a routine',
+        label: 'New routine',
         icon: 'add',
         onPress: () => router.navigate(`/learner/${learner.id}/new-routine`),
       }}

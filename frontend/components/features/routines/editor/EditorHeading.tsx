@@ -55,7 +55,13 @@ export function EditorHeading({ editor, onEditTitle, children }: EditorHeadingPr
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.gap, paddingBottom: spacing.small },
-  titleButton: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  titleButton: {
+    minHeight: sizes.touchTarget,
+    paddingVertical: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+  },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
   wrapping: { flexShrink: 1 },
 });
