@@ -2,13 +2,14 @@ import { captureScreen } from '../support/captureScreen';
 import { verifyEmail } from '../support/emails';
 import { expect, test } from '../support/fixtures';
 import { fillField, pressButton, signIn } from '../support/flows';
+import { SERVER_ERROR_RESPONSE } from '../support/serverError';
 
 test('a new account’s learner list', async ({ page, caregiver, server }) => {
   await page.route(`${server.url}/learners`, () => undefined);
   await signIn(page, caregiver);
   await captureScreen(page, 'learners/loading');
 
-  await page.route(`${server.url}/learners`, (route) => route.fulfill({ status: 500 }));
+  await page.route(`${server.url}/learners`, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
   await page.reload();
   await expect(page.getByText('Couldn’t load this')).toBeVisible();
   await captureScreen(page, 'learners/error');

@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { openLearnerHome, pressButton, readAccessCode, signIn } from '../support/flows';
+import { SERVER_ERROR_RESPONSE } from '../support/serverError';
 
 test('the owner’s members and invite', async ({ page, caregiver, server }) => {
   const learner = await caregiver.createLearner();
@@ -11,7 +12,7 @@ test('the owner’s members and invite', async ({ page, caregiver, server }) => 
   await expect(page.getByRole('heading', { name: 'Members' })).toBeVisible();
   await captureScreen(page, 'members/loading');
 
-  await page.route(membersUrl, (route) => route.fulfill({ status: 500 }));
+  await page.route(membersUrl, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
   await page.reload();
   await expect(page.getByText('Couldn’t load this')).toBeVisible();
   await captureScreen(page, 'members/error');

@@ -14,6 +14,7 @@ import {
   ROTATED_PHOTO_PATH,
 } from '../support/routineFlows';
 import { openSeededLearner } from '../support/seed';
+import { SERVER_ERROR_RESPONSE } from '../support/serverError';
 
 const LONGEST_ROUTINE = {
   title: 'Getting everything ready for swimming 🏊🏊',
@@ -65,7 +66,7 @@ test('editor without cards', async ({ page, caregiver }) => {
   await pressButton(page, 'Add cards myself');
   await request;
   await captureScreen(page, 'editor/loading');
-  await page.route('**/routines/*', (route) => route.fulfill({ status: 500 }));
+  await page.route('**/routines/*', (route) => route.fulfill(SERVER_ERROR_RESPONSE));
   await page.reload();
   await page.getByRole('button', { name: 'Try again' }).waitFor();
   await captureScreen(page, 'editor/error');
@@ -184,7 +185,7 @@ test('routines tab without routines', async ({ page, caregiver }) => {
   const request = holdRequests(page, '**/routines?learner_id=*');
   await page.getByRole('tab', { name: 'Routines' }).click();
   await captureScreen(page, 'routines/loading');
-  await (await request).fulfill({ status: 500 });
+  await (await request).fulfill(SERVER_ERROR_RESPONSE);
   await captureScreen(page, 'routines/error');
   await page.unrouteAll();
   await page.reload();

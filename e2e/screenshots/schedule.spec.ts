@@ -4,6 +4,7 @@ import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { openLearnerHome, pressButton } from '../support/flows';
 import { openSeededLearner } from '../support/seed';
+import { SERVER_ERROR_RESPONSE } from '../support/serverError';
 import { getDate } from '../support/timeZone';
 
 const LONGEST_TITLE = 'Getting everything ready for swimming 🏊🏊';
@@ -136,7 +137,7 @@ for (const [screenName, apiPath, emptyTitle] of [
     await expect(page.getByRole('heading').first()).toBeVisible();
     await captureScreen(page, `${screenName}/loading`);
 
-    await page.route(requestPattern, (route) => route.fulfill({ status: 500 }));
+    await page.route(requestPattern, (route) => route.fulfill(SERVER_ERROR_RESPONSE));
     await page.reload();
     await expect(page.getByText('Couldn’t load this')).toBeVisible();
     await captureScreen(page, `${screenName}/error`);

@@ -32,7 +32,7 @@ function setFontScale(page: Page, fontScale: number) {
       return fiber.memoizedProps?.maxFontSizeMultiplier ?? getMaxScale(fiber.return);
     }
 
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"]')];
+    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] > span')];
     for (const element of elements.filter((candidate) => getComputedStyle(candidate).fontFamily.includes('Inter'))) {
       if (element.dataset.unscaledStyle !== undefined) element.style.cssText = element.dataset.unscaledStyle;
       delete element.dataset.unscaledStyle;

@@ -5,7 +5,6 @@ import { createNativeAdapters } from '@/services/device/nativeAdapters';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-
 import { createBrowserAdapters } from './browser/browserAdapters';
 import { preserveModalRoles } from './browser/browserModals';
 import { addBrowserStyles } from './browser/browserStyles';
