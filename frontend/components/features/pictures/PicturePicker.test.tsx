@@ -90,6 +90,18 @@ describe('picture suggestions', () => {
     expect(screen.getByLabelText('Picture: Popcorn')).toBeOnTheScreen();
   });
 
+  it('leave a card that is saved while they load', async () => {
+    const { server } = await openCard();
+    delaySuggestions(server);
+    await typeCardText('Ride home');
+    await pressButton('Done');
+    await pressButton('Save');
+
+    await advanceTime(SUGGESTION_DELAY_MS);
+
+    expect(screen.queryByLabelText('Save')).toBeNull();
+  });
+
   it('do not restore a reward that is removed while they load', async () => {
     const { server } = await renderRoutineEditor(buildRoutine({ reward: NO_REWARD }));
     delaySuggestions(server);

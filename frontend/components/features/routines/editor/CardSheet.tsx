@@ -29,7 +29,8 @@ interface CardSheetProps {
 }
 
 /** Edits one card. Each change goes straight to the editor, so closing the sheet loses nothing. */
-export function CardSheet({ editor: { state, editContent }, card, onClose }: CardSheetProps): ReactNode {
+export function CardSheet({ editor, card, onClose }: CardSheetProps): ReactNode {
+  const { state, editContent, editUnsubmittedContent } = editor;
   const { dialogs } = useAdapters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -45,7 +46,7 @@ export function CardSheet({ editor: { state, editContent }, card, onClose }: Car
     !findCard(state.savedContent, card.id);
 
   function changeCard(update: CaptionedPictureUpdate): void {
-    editContent((content) => {
+    editUnsubmittedContent((content) => {
       const { text, symbol_id, image_id } = update(findCard(content, card.id) ?? card);
       return updateCard(content, card.id, { text, symbol_id: symbol_id ?? FALLBACK_SYMBOL_ID, image_id });
     });

@@ -30,7 +30,9 @@ export function DetailsSheet({ editor, onClose }: { editor: RoutineEditor; onClo
       <RewardField
         reward={reward}
         error={rewardError}
-        onChange={(update) => editor.editContent((content) => ({ ...content, reward: update(content.reward) }))}
+        onChange={(update) =>
+          editor.editUnsubmittedContent((content) => ({ ...content, reward: update(content.reward) }))
+        }
       />
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { toRequestError } from '@/services/api/errors';
@@ -29,6 +29,8 @@ export interface RoutineEditor {
   hasUnsavedEdits: boolean;
   updateState: (update: (state: EditorState) => EditorState) => void;
   editContent: EditContent;
+  /** Does nothing once a later submission has started. A picture suggestion can arrive that late. */
+  editUnsubmittedContent: EditContent;
   /** Saves any edits, then approves if asked. Resolves to false when a newer version was merged in instead. */
   submitEdits: (intent: SubmitIntent) => Promise<boolean>;
   generateCards: () => Promise<unknown>;
@@ -45,6 +47,8 @@ export function useRoutineEditor(routine: Routine, refetchRoutine: () => Promise
   const { restoredValues, saveDraft, discardDraft } = useFormDraft(getEditorDraftKey(routine), editorStateSchema);
   const [state, setState] = useState(() => restoredValues ?? createEditorState(routine));
   const [pendingWriteCount, setPendingWriteCount] = useState(0);
+  const [submissionCount, setSubmissionCount] = useState(0);
+  const latestSubmissionCount = useRef(0);
   const { content, savedContent } = state;
   const hasUnsavedEdits = !isSameContent(content, savedContent);
 
@@ -88,6 +92,8 @@ export function useRoutineEditor(routine: Routine, refetchRoutine: () => Promise
   }
 
   async function submitEdits(intent: SubmitIntent): Promise<boolean> {
+    latestSubmissionCount.current += 1;
+    setSubmissionCount(latestSubmissionCount.current);
     try {
       await sendEdits(intent, state.version);
     } catch (error) {
@@ -111,6 +117,9 @@ export function useRoutineEditor(routine: Routine, refetchRoutine: () => Promise
     hasUnsavedEdits,
     updateState: setState,
     editContent,
+    editUnsubmittedContent(edit) {
+      if (submissionCount === latestSubmissionCount.current) editContent(edit);
+    },
     submitEdits,
     generateCards: () => trackWrite(generateSteps({ id }), savedContent),
     suggestCard,
