@@ -81,7 +81,7 @@ export function getPrivacyPolicy(serverInfo: ServerInfo | undefined): TextSectio
     },
     {
       title: 'Your phones',
-      body: 'Each phone keeps a copy of recent data so that it works offline. Signing out removes that copy. Cards are read aloud by the phone’s own voice. For a linked phone, the server stores a random ID, who linked it, when it last synced and whether it has a voice. If you turn on alerts, it can store that phone’s notification address until you sign out.',
+      body: 'Each phone keeps a copy of recent data so that it works offline. Signing out removes that copy. Cards are read aloud by the phone’s own voice. For a linked phone, the server stores a random ID, who linked it, when it last synced, whether it has a voice and whether its clock is fast. If you turn on alerts, it can store that phone’s notification address until you sign out.',
     },
     {
       title: 'Security records',
