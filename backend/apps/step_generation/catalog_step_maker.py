@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from apps.step_generation.pipeline.actions import Request, resolve_actions
+from apps.step_generation.pipeline.background import remove_background
 from apps.step_generation.pipeline.coordination import complete_phrases
 from apps.step_generation.pipeline.imperatives import parse_clauses
 from apps.step_generation.pipeline.negation import split_exclusions
@@ -26,7 +27,8 @@ def parse_situation(situation: str) -> Request:
     reject_harmful_text(text)
     clauses, exclusions = split_exclusions(split_clauses(text))
     phrases = complete_phrases(parse_clauses(clauses))
-    actions = apply_substitutions(order_actions(remove_headings(resolve_actions(phrases))), exclusions)
+    actions = remove_headings(remove_background(resolve_actions(phrases), clauses))
+    actions = apply_substitutions(order_actions(actions), exclusions)
     return Request(text=text, actions=actions, topics=find_topics(phrases, situation), exclusions=exclusions)
 
 

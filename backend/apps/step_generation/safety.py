@@ -7,8 +7,10 @@ from apps.step_generation.step_maker import FailureReason, StepGenerationError
 
 # The text is lowercased once, because case-insensitive expressions are slower.
 HARM_RULES = RuleSet("harm/*.toml", ignores_case=False)
-REFERENT_PATTERN = HARM_RULES.compile_pattern(r"\b<referent>\b")
-PRONOUN_PATTERN = HARM_RULES.compile_pattern(r"\b(?:it|them)\b(?!')")
+# A referent, any clauses that continue with a pronoun, and the start of the current clause.
+REFERENT_PATTERN = HARM_RULES.compile_pattern(r"\b(<referent>)\b[^,]*(?:,(?=[^,]*\b(?:its?|them)\b)[^,]*)*,[^,]*$")
+CLAUSE_BOUNDARY_PATTERN = re.compile(r"(?:[,.;]| and\b| then\b)+")
+PRONOUN_PATTERN = re.compile(r"\b(?:it|them)\b(?!')")
 
 
 def is_harmful(text: str) -> bool:
@@ -18,13 +20,15 @@ def is_harmful(text: str) -> bool:
 
 
 def resolve_pronouns(text: str) -> str:
-    """Replace "it" and "them" by the last dangerous or vulnerable noun: "turn on the hob, touch it"."""
+    """Replace "it" and "them" by the preceding dangerous or vulnerable noun: "turn on the hob, touch it"."""
+    clauses = CLAUSE_BOUNDARY_PATTERN.sub(",", text)
 
     def replace_pronoun(match: re.Match[str]) -> str:
-        referents = REFERENT_PATTERN.findall(text, 0, match.start())
-        return f"the {referents[-1]}" if referents else match[0]
+        referent = REFERENT_PATTERN.search(clauses, 0, match.start())
+        return f"the {referent[1]}" if referent else match[0]
 
-    return PRONOUN_PATTERN.sub(replace_pronoun, text)
+    resolved_text = PRONOUN_PATTERN.sub(replace_pronoun, clauses)
+    return text if resolved_text == clauses else resolved_text
 
 
 def matches_harm_rule(text: str) -> bool:

@@ -8,6 +8,8 @@ from pathlib import Path
 from lemminflect import getAllLemmas
 
 WORD_CACHE_SIZE = 8192
+# The stages of one request look up the same phrases many times.
+PHRASE_CACHE_SIZE = 256
 WORD_PATTERN = re.compile(r"([^\W_]+)(?:['\u2019]s\b)?")
 
 _data = tomllib.loads((Path(__file__).parent / "english.toml").read_text(encoding="utf-8"))
@@ -16,6 +18,7 @@ INVARIANT_WORDS = frozenset(_data["invariant_words"].split())
 SYNONYMS: dict[str, str] = {
     variant.strip(): canonical for canonical, variants in _data["synonyms"].items() for variant in variants.split(",")
 }
+SYNONYM_LAST_WORDS = frozenset(variant.split()[-1] for variant in SYNONYMS)
 SYNONYM_PATTERN = re.compile(rf"\b(?:{'|'.join(sorted(SYNONYMS, key=len, reverse=True))})\b")
 
 
@@ -43,5 +46,7 @@ def get_lemma(word: str) -> str:
 
 def extract_terms(text: str) -> list[str]:
     """Return the content words of text as canonical lemmas: "his wellies are on" gives ["boot", "on"]."""
-    canonical_text = SYNONYM_PATTERN.sub(lambda match: SYNONYMS[match[0]], " ".join(split_words(text)))
-    return [get_lemma(word) for word in canonical_text.split() if word not in STOP_WORDS]
+    words = split_words(text)
+    if not SYNONYM_LAST_WORDS.isdisjoint(words):
+        words = SYNONYM_PATTERN.sub(lambda match: SYNONYMS[match[0]], " ".join(words)).split()
+    return [get_lemma(word) for word in words if word not in STOP_WORDS]

@@ -79,4 +79,8 @@ class SpellingCorrector:
             for candidate, _, _ in matches
             if (cost := calculate_typo_cost(word, candidate)) is not None
         ]
-        return min(candidates)[2] if candidates else word
+        if candidates:
+            return min(candidates)[2]
+        # The vocabulary has few plurals.
+        is_plural = word.endswith("s") and len(word) >= MIN_LENGTH_FOR_ANY_EDIT and not word.endswith("ss")
+        return f"{self.correct_word(word[:-1])}s" if is_plural else word

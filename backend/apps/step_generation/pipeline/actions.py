@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 from apps.step_generation.pipeline.activities import (
+    GENERIC_TERMS,
     Activity,
     find_activity,
     find_exact_activity,
@@ -12,13 +13,22 @@ from apps.step_generation.pipeline.activities import (
 from apps.step_generation.pipeline.imperatives import Phrase, PhraseKind
 from apps.step_generation.pipeline.negation import Exclusion
 from apps.step_generation.pipeline.segmentation import Clause, Relation, Separator
-from apps.step_generation.pipeline.vocabulary import DETERMINERS, NOUN_TEMPLATES, PATTERNS, RULES, get_noun_category
+from apps.step_generation.pipeline.vocabulary import (
+    ACTION_VERBS,
+    DETERMINERS,
+    NOUN_TEMPLATES,
+    PATTERNS,
+    RULES,
+    WORD_CLASSES,
+    get_noun_category,
+)
 from apps.step_generation.pipeline.wording import adapt_wording, format_card_text
 from apps.step_generation.step_maker import Step
 from apps.step_generation.validation import MIN_STEP_COUNT, create_step
-from apps.symbols.catalog import FALLBACK_SYMBOL_ID
-from apps.symbols.choice import choose_symbol
+from apps.symbols.choice import choose_symbol, find_exact_action_symbol
 from apps.symbols.english import extract_terms, get_lemmas
+
+MAX_UNKNOWN_FIRST_ITEM_WORD_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -44,7 +54,9 @@ def resolve_actions(phrases: Sequence[Phrase]) -> list[Action]:
     for index, phrase in enumerate(phrases):
         if action := recognized[index]:
             actions.append(action)
-        elif is_possible_list_item(phrase) and is_in_list(index, phrases, recognized):
+        elif is_possible_list_item(phrase) and (
+            is_in_list(index, phrases, recognized) or precedes_reference(index, recognized)
+        ):
             actions.append(Action(create_noun_step(phrase.text), None, phrase.clause))
         elif is_in_sequence(phrase) and (activities := find_mentioned_activities(phrase.text)):
             actions.append(create_summary_action(activities[0], phrase))
@@ -61,8 +73,15 @@ def is_in_list(index: int, phrases: Sequence[Phrase], recognized: Sequence[Actio
         for phrase, action in zip(phrases, recognized, strict=True)
         if phrase.clause.sentence_index == clause.sentence_index and phrase.kind is not PhraseKind.STATEMENT
     ]
-    is_name = phrases[index].text.istitle()
-    return len(list_items) >= MIN_STEP_COUNT and any(list_items) and not is_name
+    text = phrases[index].text
+    is_opening_remark = not any(recognized[:index]) and len(text.split()) > MAX_UNKNOWN_FIRST_ITEM_WORD_COUNT
+    return len(list_items) >= MIN_STEP_COUNT and any(list_items) and not (text.istitle() or is_opening_remark)
+
+
+def precedes_reference(index: int, recognized: Sequence[Action | None]) -> bool:
+    """Return True for the index of "slime" in "slime after homework"."""
+    following = recognized[index + 1] if index + 1 < len(recognized) else None
+    return following is not None and following.clause.is_trailing_reference
 
 
 def is_in_sequence(phrase: Phrase) -> bool:
@@ -81,17 +100,17 @@ def resolve_action(phrase: Phrase) -> Action | None:
         return None
     if command := RULES.find_first_rewrite("implied_verbs", phrase.text):
         return resolve_command(replace(phrase, text=command))
-    if (activity := find_exact_activity(phrase.text)) and not is_specific_destination(phrase.text, activity):
+    if (activity := find_exact_activity(phrase.text)) and is_expressed_by_summary(phrase.text, activity):
         return create_summary_action(activity, phrase)
     activity = find_activity(phrase.text, has_verb=False)
     is_recognized = activity or apply_noun_template(phrase.text)
     return Action(create_noun_step(phrase.text), activity, phrase.clause) if is_recognized else None
 
 
-def is_specific_destination(noun_phrase: str, activity: Activity) -> bool:
-    """Return True for "zoo", which the summary "Go on the outing" would lose."""
-    is_in_summary = set(extract_terms(noun_phrase)) <= set(extract_terms(activity.summary.text))
-    return " " not in noun_phrase and get_noun_category(noun_phrase) in {"place", "event"} and not is_in_summary
+def is_expressed_by_summary(text: str, activity: Activity) -> bool:
+    """Return False for "soccer practice", since the summary "Go to practice" would lose a word that matters."""
+    specific_terms = set(extract_terms(text)) - GENERIC_TERMS - WORD_CLASSES["paraphrased_words"]
+    return specific_terms.issubset(extract_terms(adapt_wording(activity.summary, text)[0].text))
 
 
 def create_noun_step(noun_phrase: str) -> Step:
@@ -105,8 +124,9 @@ def is_possible_list_item(phrase: Phrase) -> bool:
     if phrase.kind is not PhraseKind.NOUN or phrase.clause.is_heading or PATTERNS["aside"].search(phrase.text):
         return False
     is_event = phrase.clause.relation is not None and " " in phrase.text and phrase.text.endswith("s")
-    lemmas = get_lemmas(phrase.text)
-    return not is_event and ("ADJ" not in lemmas or "NOUN" in lemmas)
+    last_word = phrase.text.split()[-1]
+    lemmas = get_lemmas(last_word)
+    return not is_event and ("ADJ" not in lemmas or "NOUN" in lemmas or last_word in ACTION_VERBS)
 
 
 def create_summary_action(activity: Activity, phrase: Phrase) -> Action:
@@ -117,11 +137,13 @@ def resolve_command(phrase: Phrase) -> Action:
     """Keep the caregiver's words, unless the catalog has a clearer verb than theirs: "do teeth"."""
     command = RULES.apply_rewrites("idioms", phrase.text)
     activity = find_activity(command, has_verb=True)
-    if activity and PATTERNS["vague_command"].match(command) and find_exact_activity(command):
+    is_vague = PATTERNS["vague_command"].match(command) and find_exact_activity(command)
+    if activity and is_vague and is_expressed_by_summary(command, activity):
         return create_summary_action(activity, phrase)
     text = format_card_text(command)
-    symbol_id = choose_symbol(f"{text} {phrase.referent}")
-    if activity and symbol_id not in {step.symbol_id for step in activity.steps} - {FALLBACK_SYMBOL_ID}:
+    referent_symbol_id = phrase.referent and find_exact_action_symbol(f"{text} {phrase.referent}")
+    symbol_id = referent_symbol_id or choose_symbol(text)
+    if activity and symbol_id not in activity.symbol_ids:
         symbol_id = activity.summary.symbol_id
     return Action(Step(text, symbol_id), activity, phrase.clause)
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, cached_property, lru_cache
 from itertools import product
 from typing import Any
 
@@ -10,7 +10,7 @@ from apps.step_generation.data_files import DATA_DIRECTORY, load_data_file, spli
 from apps.step_generation.pipeline.vocabulary import PARTICLES, PATTERNS, PREPOSITIONS, WORD_CLASSES, is_adverb
 from apps.step_generation.step_maker import Step
 from apps.symbols.catalog import FALLBACK_SYMBOL_ID, load_symbols
-from apps.symbols.english import extract_terms
+from apps.symbols.english import PHRASE_CACHE_SIZE, extract_terms
 
 ESSENTIAL_STEP_PREFIX = "*"
 MAX_ALIAS_TERM_COUNT = 5
@@ -36,6 +36,15 @@ class Activity:
     summary: Step
     # Steps that other activities of the same routine omit: nobody takes off pajamas after a shower.
     covered_symbol_ids: frozenset[str]
+
+    @cached_property
+    def symbol_ids(self) -> frozenset[str]:
+        """The pictures of the steps, without the neutral one."""
+        return frozenset(step.symbol_id for step in self.steps) - {FALLBACK_SYMBOL_ID}
+
+    @cached_property
+    def verbs(self) -> frozenset[str]:
+        return frozenset(step.text.split()[0] for step in self.steps)
 
 
 def parse_step(entry: str, labels: dict[str, str]) -> Step:
@@ -100,6 +109,7 @@ def find_activity_by_terms(terms: set[str]) -> Activity | None:
     return next((load_alias_index()[alias] for alias in aliases if alias <= terms), None)
 
 
+@lru_cache(maxsize=PHRASE_CACHE_SIZE)
 def find_exact_activity(text: str) -> Activity | None:
     """Return the activity whose alias accounts for every specific word of text."""
     return find_activity_by_terms(set(extract_terms(text)))
@@ -108,6 +118,8 @@ def find_exact_activity(text: str) -> Activity | None:
 def find_activity(text: str, *, has_verb: bool) -> Activity | None:
     """Also accept modifiers and trailing details: "ride the city bus to work", but not "give the dog a bath"."""
     words = [word for word in text.split() if not is_adverb(word)]
+    if has_verb and not WORD_CLASSES["noun_aliases"].isdisjoint(words[:1]):
+        return find_exact_activity(text) if len(extract_terms(text)) > 1 else None
     # What follows "ready" or "put" decides the activity, so it is not a detail.
     ends = [index for index in range(1, len(words)) if words[index] in PREPOSITIONS]
     ends = [index for index in ends if words[index - 1] not in {"ready", "put"}]
@@ -171,6 +183,4 @@ def find_similar_activity(steps: Sequence[Step]) -> Activity | None:
 
 def count_shared_steps(activity: Activity, steps: Sequence[Step]) -> int:
     """Count the steps that have one of the activity's pictures or consist of one of its verbs."""
-    symbol_ids = {step.symbol_id for step in activity.steps} - {FALLBACK_SYMBOL_ID}
-    verbs = {step.text.split()[0] for step in activity.steps}
-    return sum(step.symbol_id in symbol_ids or step.text in verbs for step in steps)
+    return sum(step.symbol_id in activity.symbol_ids or step.text in activity.verbs for step in steps)

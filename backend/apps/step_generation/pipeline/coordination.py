@@ -107,13 +107,21 @@ def can_share_verb(phrase: Phrase, previous: Phrase) -> bool:
         # "Brush teeth and hair" shares its verb, but "brush teeth, face" does not.
         has_own_verb = category == "body" and find_exact_activity(phrase.text)
         return not has_own_verb or find_exact_activity(f"{verb} {phrase.text}") is not None
-    if phrase.clause.relation or previous.clause.relation or category in IMMOVABLE_CATEGORIES:
-        return False
+    is_activity = names_activity_with_verb(phrase, verb)
+    if is_activity or phrase.clause.relation or previous.clause.relation or category in IMMOVABLE_CATEGORIES:
+        return is_activity
     if verb in WORD_CLASSES["transfer_verbs"] and (
         previous.clause.is_heading or not find_exact_activity(previous.text)
     ):
         return is_portable(phrase)
     return is_further_object(phrase, previous)
+
+
+def names_activity_with_verb(phrase: Phrase, verb: str) -> bool:
+    """Return True for "the sink" in "clean the toilet and the sink"."""
+    is_joined = phrase.clause.separator is Separator.AND and phrase.clause.relation is None
+    is_specific_verb = verb.split(maxsplit=1)[0] not in WORD_CLASSES["generic_words"]
+    return is_joined and is_specific_verb and find_exact_activity(f"{verb} {phrase.text}") is not None
 
 
 def is_portable(phrase: Phrase) -> bool:

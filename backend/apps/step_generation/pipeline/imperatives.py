@@ -57,10 +57,12 @@ def is_description_continued(clause: Clause, previous: Phrase) -> bool:
     if not (is_description and is_joined):
         return False
     words = clause.text.split()
-    if PATTERNS["enumeration"].search(previous.text) and len(words) == 1 and words[0] not in ACTION_VERBS:
+    is_short_noun = words[0] not in ACTION_VERBS and (len(words) == 1 or words[0] in {"a", "an"})
+    if PATTERNS["enumeration"].search(previous.text) and is_short_noun:
         return True
     is_inflected_verb = find_action_verb(words) not in {None, words[0]}
-    is_request = remove_lead_in(clause.text) != clause.text or find_exact_activity(clause.text)
+    is_activity = not words[0].endswith("ing") and find_exact_activity(clause.text)
+    is_request = is_activity or remove_lead_in(clause.text) != clause.text
     return is_inflected_verb and not is_request
 
 
@@ -117,6 +119,8 @@ def rewrite_as_command(text: str, *, allows_past_tense: bool) -> str | None:
 
 def is_noun_despite_verb_form(word: str) -> bool:
     """Return True for a single word that is a noun in a list, although it is also a verb: "shampoo", "swimming"."""
+    if word.endswith("s") and word[:-1] in WORD_CLASSES["intransitive_verbs"]:
+        return False
     is_gerund = word.endswith("ing") and word not in ACTION_VERBS
     is_activity_name = is_gerund and (get_lemma(word) not in ACTION_VERBS or find_exact_activity(word) is not None)
     return get_noun_category(word) is not None or is_activity_name

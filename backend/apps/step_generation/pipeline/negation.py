@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
-from apps.step_generation.data_files import load_data_file
+from apps.step_generation.data_files import load_data_file, split_list
 from apps.step_generation.pipeline.activities import Activity, find_exact_activity, find_mentioned_activities
 from apps.step_generation.pipeline.segmentation import Clause, Relation, Separator
 from apps.step_generation.pipeline.vocabulary import PARTICLES, PATTERNS, WORD_CLASSES, find_action_verb
@@ -26,8 +26,9 @@ class Exclusion:
         if self.activity and (text == self.activity.summary.text):
             return True
         return self.terms <= step_terms or any(
-            self.terms == set(key.split()) and step_terms.intersection(terms.split())
-            for key, terms in RELATED_TERMS.items()
+            self.terms == set(key.split()) and step_terms.issuperset(phrase.split())
+            for key, phrases in RELATED_TERMS.items()
+            for phrase in split_list(phrases)
         )
 
     def matches_action(self, text: str, activity: Activity | None) -> bool:
@@ -48,6 +49,8 @@ def split_exclusions(clauses: Sequence[Clause]) -> tuple[list[Clause], list[Excl
             is_replaced = clause.relation is Relation.INSTEAD_OF or clause.text.startswith("not ")
             replacement = kept_clauses[-1] if is_replaced and kept_clauses else None
             exclusions += [create_exclusion(part, replacement) for part in PATTERNS["alternative"].split(phrase)]
+        elif negated_clause and is_explanation(clause, exclusions[-1]):
+            continue
         elif negated_clause:
             kept_clauses.append(replace(clause, separator=max(clause.separator, negated_clause.separator)))
         else:
@@ -58,6 +61,14 @@ def split_exclusions(clauses: Sequence[Clause]) -> tuple[list[Clause], list[Excl
 
 def create_exclusion(phrase: str, replacement: Clause | None = None) -> Exclusion:
     return Exclusion(frozenset(extract_terms(phrase)) - IGNORED_TERMS, find_exact_activity(phrase), replacement)
+
+
+def is_explanation(clause: Clause, exclusion: Exclusion) -> bool:
+    """Return True for the second clause of "no breakfast, he has breakfast club"."""
+    mentions_exclusion = bool(exclusion.terms) and exclusion.terms <= set(extract_terms(clause.text))
+    return (
+        mentions_exclusion and clause.separator is not Separator.THEN and bool(PATTERNS["subject"].match(clause.text))
+    )
 
 
 def is_request_by_complaint(clause: Clause, clauses: Sequence[Clause]) -> bool:

@@ -1,4 +1,4 @@
-"""Stage 8: put actions in the order in which they happen."""
+"""Stage 9: put actions in the order in which they happen."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
@@ -46,24 +46,16 @@ def split_conjunctions(actions: Sequence[Action]) -> list[list[Action]]:
     for action, following in zip(actions, [*actions[1:], None], strict=False):
         is_joined = bool(runs) and action.clause.separator is Separator.AND and is_continuation([action], runs[-1])
         # In "A after B and C after D", C starts a new pair.
-        starts_pair = is_joined and runs[-1][0].clause.relation and following and is_trailing_reference(following)
-        if is_joined and not starts_pair:
+        starts_pair = is_joined and runs[-1][0].clause.relation and following and following.clause.is_trailing_reference
+        if is_joined and not starts_pair and action.clause.position is not Position.EARLIER:
             runs[-1].append(action)
         else:
             runs.append([action])
     return runs
 
 
-def is_reference(action: Action) -> bool:
-    return action.clause.relation in {Relation.BEFORE, Relation.AFTER}
-
-
-def is_trailing_reference(action: Action) -> bool:
-    return is_reference(action) and action.clause.separator is Separator.NONE
-
-
 def is_continuation(run: list[Action], previous_run: list[Action]) -> bool:
-    return not is_reference(run[0]) and run[0].clause.sentence_index == previous_run[0].clause.sentence_index
+    return not run[0].clause.is_reference and run[0].clause.sentence_index == previous_run[0].clause.sentence_index
 
 
 def group_actions(runs: list[list[Action]]) -> list[Group]:
@@ -73,12 +65,12 @@ def group_actions(runs: list[list[Action]]) -> list[Group]:
         if groups and any(action.clause.position is Position.EARLIER for action in run):
             groups.append(Group(run, groups[-1].main_actions[:1], Relation.BEFORE))
             continue
-        if not is_reference(run[0]):
+        if not run[0].clause.is_reference:
             groups.append(Group(main_actions=run))
             continue
         group = Group(reference_actions=run, relation=run[0].clause.relation)
         # "Before B, ..." governs the rest of its sentence; "A before B" governs the preceding run.
-        while runs and not is_trailing_reference(run[0]) and is_continuation(runs[0], run):
+        while runs and not run[0].clause.is_trailing_reference and is_continuation(runs[0], run):
             group.main_actions += runs.pop(0)
         if not group.main_actions and groups:
             group.main_actions = take_main_actions(groups, run[0])
@@ -90,7 +82,7 @@ def take_main_actions(groups: list[Group], reference: Action) -> list[Action]:
     """Return what reference positions: B in "A after B after C", and A in "A after B and before C"."""
     if groups[-1].relation is None:
         return groups.pop().main_actions
-    is_chained = is_trailing_reference(reference) and reference.clause.relation is groups[-1].relation
+    is_chained = reference.clause.is_trailing_reference and reference.clause.relation is groups[-1].relation
     return groups[-1].reference_actions if is_chained else groups[-1].main_actions
 
 

@@ -1,4 +1,4 @@
-"""Stage 11: choose the picture of a bare verb from its neighbors: "Sit" between "Pants down" and "Flush"."""
+"""Stage 12: choose the picture of a bare verb from its neighbors: "Sit" between "Pants down" and "Flush"."""
 
 from collections.abc import Sequence
 from dataclasses import replace

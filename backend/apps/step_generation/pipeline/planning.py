@@ -1,14 +1,16 @@
-"""Stage 10: expand actions into steps, with as much detail as the step limit allows."""
+"""Stage 11: expand actions into steps, with as much detail as the step limit allows."""
 
 from collections.abc import Sequence
 from enum import Enum, auto
 
 from apps.step_generation.pipeline.actions import Action, Request
-from apps.step_generation.pipeline.segmentation import Relation
+from apps.step_generation.pipeline.segmentation import Relation, Separator
+from apps.step_generation.pipeline.vocabulary import PATTERNS
 from apps.step_generation.pipeline.wording import adapt_wording
 from apps.step_generation.step_maker import Step
 from apps.step_generation.validation import MAX_STEP_COUNT, MIN_STEP_COUNT
 from apps.symbols.catalog import FALLBACK_SYMBOL_ID
+from apps.symbols.choice import find_exact_action_symbol
 
 
 class Detail(Enum):
@@ -19,19 +21,19 @@ class Detail(Enum):
 
 def plan_steps(request: Request) -> list[Step]:
     """Return steps for every action. The count is outside the limits only if no level of detail fits them."""
-    actions = merge_synonymous_actions(remove_excluded_actions(request.actions, request))
+    actions = merge_included_action(merge_synonymous_actions(remove_excluded_actions(request.actions, request)))
     main_actions = [action for action in actions if action.clause.relation is not Relation.INCLUDING]
     steps = expand_actions(main_actions, request)
     if len(steps) < MIN_STEP_COUNT and (topics := remove_excluded_actions(request.topics, request)):
         main_actions = apply_topics(main_actions, topics)
         steps = expand_actions(main_actions, request)
     additions = [action for action in actions if all(action.clause != other.clause for other in main_actions)]
-    return insert_additions(steps, [action for action in additions if not is_stray_verb(action)], main_actions)
+    return insert_additions(steps, [action for action in additions if not is_vague_remark(action)], main_actions)
 
 
-def is_stray_verb(action: Action) -> bool:
-    """Return True for the "Stay" of "my grandson stays with us", which adds nothing to the topic's steps."""
-    return action.clause.relation is not Relation.INCLUDING and " " not in action.step.text
+def is_vague_remark(action: Action) -> bool:
+    """Return True for "Stay" or "Wear them", which add nothing to the steps of the text's topic."""
+    return action.clause.relation is not Relation.INCLUDING and bool(PATTERNS["vague_remark"].search(action.step.text))
 
 
 def apply_topics(actions: list[Action], topics: list[Action]) -> list[Action]:
@@ -46,6 +48,15 @@ def merge_synonymous_actions(actions: list[Action]) -> list[Action]:
     """Treat "sharing and taking turns" as one activity."""
     is_one_activity = len({action.activity or action for action in actions}) == 1
     return actions[:1] if is_one_activity and len(actions) < MIN_STEP_COUNT else actions
+
+
+def merge_included_action(actions: list[Action]) -> list[Action]:
+    """Treat "get ready for bed and read a story" as one activity, which has the story at the right index."""
+    match actions:
+        case [Action(activity=first), Action(activity=second, clause=clause)] if first and second:
+            is_included = first.is_composite and second.summary.symbol_id in first.symbol_ids
+            return actions[:1] if is_included and clause.separator is Separator.AND else actions
+    return actions
 
 
 def remove_excluded_actions(actions: Sequence[Action], request: Request) -> list[Action]:
@@ -66,7 +77,7 @@ def choose_detail(action: Action, actions: Sequence[Action]) -> Detail:
 
 def expand_actions(actions: Sequence[Action], request: Request) -> list[Step]:
     expansions = [expand_action(action, choose_detail(action, actions), actions, request) for action in actions]
-    for index, action in enumerate(actions):
+    for index, action in sorted(enumerate(actions), key=lambda item: count_catalog_steps(item[1])):
         if len(join_expansions(expansions)) < MIN_STEP_COUNT:
             expansions[index] = expand_action(action, Detail.FULL, actions, request)
     for index in sorted(range(len(actions)), key=lambda index: -len(expansions[index])):
@@ -75,12 +86,16 @@ def expand_actions(actions: Sequence[Action], request: Request) -> list[Step]:
     return join_expansions(expansions)
 
 
+def count_catalog_steps(action: Action) -> int:
+    return len(action.activity.steps) if action.activity else 0
+
+
 def expand_action(action: Action, detail: Detail, actions: Sequence[Action], request: Request) -> list[Step]:
     activity = action.activity
     if activity is None or detail is Detail.SUMMARY:
         return [action.step]
     other_actions = [other for other in actions if other is not action]
-    covered_symbol_ids = {other.step.symbol_id for other in other_actions} - {FALLBACK_SYMBOL_ID}
+    covered_symbol_ids = {find_exact_action_symbol(other.step.text) for other in other_actions}
     covered_symbol_ids.update(*(other.activity.covered_symbol_ids for other in other_actions if other.activity))
     # The caregiver's "Turn off the Xbox" is more specific than the catalog's "Turn off the screen".
     essential_steps = [action.step if step == activity.summary else step for step in activity.essential_steps]

@@ -49,7 +49,7 @@ def split_run_on(text: str, *, is_subordinate: bool, has_following_item: bool) -
     if find_exact_activity(text):
         return [text]
     items = split_at_boundaries(text, is_possible_boundary, is_introduction=is_introduction)
-    if len(items) == 1 or len(items) + has_following_item >= MIN_LIST_ITEM_COUNT:
+    if len(items) == 1 or len(items) + (has_following_item or is_introduction) >= MIN_LIST_ITEM_COUNT:
         return items
     return split_at_boundaries(text, is_certain_boundary, is_introduction=is_introduction)
 
@@ -99,17 +99,21 @@ def is_used_as_verb(previous_words: list[str], words: list[str]) -> bool:
     """Return True if words[0] is a verb, as in "checks the time" and "check email", and not in "a power nap"."""
     if words[0].endswith(("ed", "ing")) and words[0] not in ACTION_VERBS:
         return False
+    if PATTERNS["phrasal_command"].match(" ".join(words)):
+        return True
     if len(words) == 1 or words[1] in PREPOSITIONS:
         can_be_noun = "NOUN" in get_lemmas(words[0]) and not ARTICLES_AND_POSSESSIVES.isdisjoint(previous_words[-2:])
         return not can_be_noun and get_lemma(words[0]) in WORD_CLASSES["intransitive_verbs"]
-    return words[1] in ARTICLES_AND_POSSESSIVES | OBJECT_PRONOUNS or (
-        get_noun_category(words[0]) is None and words[1] not in WORD_CLASSES["unambiguous_verbs"]
-    )
+    if words[1] in ARTICLES_AND_POSSESSIVES | OBJECT_PRONOUNS:
+        return True
+    is_adjective = previous_words[-1] in {"in", "on"} and "ADJ" in get_lemmas(words[0])
+    return not (is_adjective or get_noun_category(words[0]) or words[1] in WORD_CLASSES["unambiguous_verbs"])
 
 
 def is_compound_noun(first_word: str, second_word: str) -> bool:
     is_known_pair = first_word not in FUNCTION_WORDS and (first_word, second_word) in load_word_pairs()
-    return is_known_pair or bool(PATTERNS["noun_phrase"].match(f"{first_word} {second_word}"))
+    is_activity_name = second_word.endswith("ing") and find_exact_activity(f"{first_word} {second_word}") is not None
+    return is_known_pair or is_activity_name or bool(PATTERNS["noun_phrase"].match(f"{first_word} {second_word}"))
 
 
 def count_noun_item_words(words: list[str]) -> int:
@@ -123,6 +127,8 @@ def is_closed_item(words: list[str]) -> bool:
     """Return True for a list item that no further noun extends: "brush teeth", "shoes on", "keys"."""
     if len(words) == 1 and words[0] in ACTION_VERBS:
         return words[0] in WORD_CLASSES["objectless_verbs"]
+    if PATTERNS["incomplete_clause"].search(" ".join(words)):
+        return False
     noun_word_count = count_noun_item_words(words)
     if noun_word_count and not find_action_verb(words) and " ".join(words[noun_word_count:]) in ITEM_ENDINGS:
         return True
@@ -132,5 +138,6 @@ def is_closed_item(words: list[str]) -> bool:
 
 def can_be_clause(words: list[str]) -> bool:
     verbs = WORD_CLASSES["intransitive_verbs"] if len(words) == 1 else ACTION_VERBS
-    has_setting = not PREPOSITIONS.isdisjoint(words[1:-1])
-    return not verbs.isdisjoint(map(get_lemma, words)) or has_setting or is_closed_item(words)
+    has_setting = not PREPOSITIONS.isdisjoint(words[1:-1]) or get_noun_category(words[-1]) == "event"
+    has_verb = not verbs.isdisjoint(map(get_lemma, words)) or (len(words) > 1 and find_action_verb(words))
+    return bool(has_verb) or has_setting or is_closed_item(words)

@@ -43,6 +43,16 @@ class Clause:
     position: Position | None = None
     is_heading: bool = False
 
+    @property
+    def is_reference(self) -> bool:
+        """Whether another clause happens before or after this one."""
+        return self.relation in {Relation.BEFORE, Relation.AFTER}
+
+    @property
+    def is_trailing_reference(self) -> bool:
+        """True for B in "A before B", and False in "Before B, A"."""
+        return self.is_reference and self.separator is Separator.NONE
+
 
 def split_clauses(text: str) -> list[Clause]:
     parts = PATTERNS["sentence_end"].split(text)

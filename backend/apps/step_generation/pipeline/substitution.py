@@ -1,4 +1,4 @@
-"""Stage 9: move a replacement into the activity that it changes: "bedtime routine, shower instead of bath"."""
+"""Stage 10: move a replacement into the activity that it changes: "bedtime routine, shower instead of bath"."""
 
 from collections.abc import Sequence
 from dataclasses import replace

@@ -1,4 +1,4 @@
-"""Stage 7: tell what a text is about (its headings and passing mentions) from the actions that it lists."""
+"""Stage 8: tell what a text is about (its headings and passing mentions) from the actions that it lists."""
 
 from collections.abc import Sequence
 
@@ -13,7 +13,7 @@ from apps.step_generation.pipeline.activities import (
     load_activities,
 )
 from apps.step_generation.pipeline.imperatives import Phrase, PhraseKind
-from apps.step_generation.pipeline.segmentation import Separator
+from apps.step_generation.pipeline.segmentation import Relation, Separator
 from apps.step_generation.pipeline.vocabulary import PATTERNS, find_action_verb
 from apps.step_generation.validation import MIN_STEP_COUNT
 from apps.symbols.choice import find_exact_action_symbol
@@ -49,10 +49,11 @@ def find_topics(phrases: Sequence[Phrase], situation: str) -> list[Action]:
         for activity in find_phrase_topics(phrase, has_need_cue=has_need_cue):
             topics[activity] = Action(activity.summary, activity, phrase.clause)
     requests = [phrase for phrase in phrases if phrase.kind is not PhraseKind.STATEMENT]
-    if not topics and len(requests) == 1 and (parent := find_parent_activity(requests[0])):
-        return [Action(parent.summary, parent, requests[0].clause)]
+    if not topics and len(requests) < MIN_STEP_COUNT:
+        return find_implied_topics(requests)
     specific_topics = [topic for activity, topic in topics.items() if not activity.is_setting]
-    return specific_topics or list(topics.values())[:1]
+    main_topics = [topic for topic in specific_topics if topic.clause.relation is not Relation.REASON]
+    return main_topics or specific_topics or list(topics.values())[:1]
 
 
 def find_phrase_topics(phrase: Phrase, *, has_need_cue: bool) -> list[Activity]:
@@ -69,16 +70,27 @@ def find_phrase_topics(phrase: Phrase, *, has_need_cue: bool) -> list[Activity]:
         return [find_exact_activity(phrase.text) or recipe]
     # One word is weak evidence: "scared of the dentist" is about a visit, but "paint the bathroom" is not toileting.
     is_remark = phrase.kind is not PhraseKind.COMMAND or PATTERNS["vague_command"].match(phrase.text)
-    return find_mentioned_activities(phrase.text, min_term_count=1 if is_remark and has_need_cue else 2)
+    text = phrase.clause.text if phrase.kind is PhraseKind.NOUN else phrase.text
+    return find_mentioned_activities(text, min_term_count=1 if is_remark and has_need_cue else 2)
+
+
+def find_implied_topics(phrases: Sequence[Phrase]) -> list[Action]:
+    """Use the weakest evidence, for a text that lists too few actions to be a routine."""
+    topics = []
+    for phrase in phrases:
+        activity = find_contained_activity(phrase.text)
+        if activity is None and len(phrases) == 1:
+            activity = find_parent_activity(phrase)
+        if activity:
+            topics.append(Action(activity.summary, activity, phrase.clause))
+    return topics
 
 
 def find_parent_activity(phrase: Phrase) -> Activity | None:
     """Return the activity that a lone action belongs to: "buckle seat belt" or "be quiet at the library"."""
-    if activity := find_contained_activity(phrase.text):
-        return activity
     if (match := PATTERNS["occasion"].search(phrase.text)) and (activity := find_exact_activity(match[1])):
         return None if activity.is_setting else activity
     symbol_id = find_exact_action_symbol(phrase.text)
-    activities = [item for item in load_activities() if any(step.symbol_id == symbol_id for step in item.steps)]
+    activities = [item for item in load_activities() if symbol_id in item.symbol_ids]
     is_characteristic_step = 0 < len(activities) <= MAX_PARENT_ACTIVITY_COUNT
     return min(activities, key=lambda item: len(item.steps)) if is_characteristic_step else None
