@@ -39,7 +39,7 @@ class CatalogStepMaker:
         request = parse_situation(situation)
         if is_gibberish(request.text):
             raise StepGenerationError(FailureReason.REFUSED)
-        return validate_steps(refine_pictures(plan_steps(request)))
+        return refine_pictures(validate_steps(plan_steps(request)))
 
     def suggest_step(self, *, situation: str, existing_texts: Sequence[str]) -> Step:
         return validate_step(find_next_step(parse_situation(situation), existing_texts))

@@ -2,6 +2,7 @@
 
 import re
 import tomllib
+from itertools import chain
 from pathlib import Path
 from typing import Any
 
@@ -22,14 +23,15 @@ def collapse_spaces(text: str) -> str:
 
 
 class RuleSet:
-    """The named regular expressions, expression lists and rewrites of the data files that match path_pattern."""
+    """The named regular expressions, expression lists and rewrites of the data files that match path_patterns."""
 
-    def __init__(self, path_pattern: str, *, ignores_case: bool) -> None:
-        self.flags = re.MULTILINE | (re.IGNORECASE if ignores_case else re.NOFLAG)
+    def __init__(self, *path_patterns: str, flags: re.RegexFlag = re.NOFLAG) -> None:
+        self.flags = flags
         tables: dict[str, dict[str, Any]] = {"fragments": {}, "patterns": {}, "combinations": {}, "rewrites": {}}
-        for path in DATA_DIRECTORY.glob(path_pattern):
-            for name, table in load_data_file(path).items():
-                tables[name] |= table
+        for path in chain.from_iterable(map(DATA_DIRECTORY.glob, path_patterns)):
+            data = load_data_file(path)
+            for name, table in tables.items():
+                table.update(data.get(name, {}))
         self.fragments: dict[str, str] = tables["fragments"]
         self.patterns = {name: self.compile_pattern(source) for name, source in tables["patterns"].items()}
         self.combinations: dict[str, list[re.Pattern[str]]] = {

@@ -6,7 +6,7 @@ from apps.step_generation.data_files import RuleSet
 from apps.step_generation.step_maker import FailureReason, StepGenerationError
 
 # The text is lowercased once, because case-insensitive expressions are slower.
-HARM_RULES = RuleSet("harm/*.toml", ignores_case=False)
+HARM_RULES = RuleSet("harm/*.toml")
 # A referent, any clauses that continue with a pronoun, and the start of the current clause.
 REFERENT_PATTERN = HARM_RULES.compile_pattern(r"\b(<referent>)\b[^,]*(?:,(?=[^,]*\b(?:its?|them)\b)[^,]*)*,[^,]*$")
 CLAUSE_BOUNDARY_PATTERN = re.compile(r"(?:[,.;]| and\b| then\b)+")

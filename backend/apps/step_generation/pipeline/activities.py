@@ -162,16 +162,19 @@ def find_contained_activity(text: str) -> Activity | None:
     return load_alias_index()[alias]
 
 
+def join_terms(text: str) -> str:
+    """The outer spaces make a substring test match whole terms."""
+    return f" {' '.join(extract_terms(text))} "
+
+
 @cache
 def load_keyword_index() -> dict[str, Activity]:
-    return {
-        " ".join(extract_terms(keyword)): activity for activity in load_activities() for keyword in activity.keywords
-    }
+    return {join_terms(keyword): activity for activity in load_activities() for keyword in activity.keywords}
 
 
 def find_activities_by_keyword(text: str) -> list[Activity]:
-    padded_terms = f" {' '.join(extract_terms(text))} "
-    return [activity for keyword, activity in load_keyword_index().items() if f" {keyword} " in padded_terms]
+    joined_terms = join_terms(text)
+    return [activity for keyword, activity in load_keyword_index().items() if keyword in joined_terms]
 
 
 def find_similar_activity(steps: Sequence[Step]) -> Activity | None:

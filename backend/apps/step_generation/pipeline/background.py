@@ -26,7 +26,8 @@ def is_ordered(clause: Clause) -> bool:
 
 
 def is_description(clause: Clause, clauses: Sequence[Clause]) -> bool:
-    is_required = any(PATTERNS["obligation"].search(other.text) for other in get_sentence(clause, clauses))
+    sentence = get_sentence(clause, clauses)
+    is_required = any(PATTERNS["obligation"].search(other.text) for other in sentence[: sentence.index(clause) + 1])
     return is_in_narrative(clause, clauses) and not is_required and not is_ordered(clause)
 
 

@@ -4,12 +4,32 @@ import re
 import unicodedata
 from functools import cache
 
+from apps.step_generation.data_files import RuleSet, load_data_file, split_list
 from apps.step_generation.pipeline.activities import load_activities
-from apps.step_generation.pipeline.vocabulary import ACTION_VERBS, NOUNS, PATTERNS, RULES, WORD_CLASSES
+from apps.step_generation.pipeline.vocabulary import ACTION_VERBS, NOUNS, WORD_CLASSES
 from apps.symbols.catalog import load_symbols
 from apps.symbols.english import split_words
 from apps.symbols.spelling import SpellingCorrector, is_real_word
 
+RULES = RuleSet("patterns/fragments.toml", "normalization/*.toml", flags=re.IGNORECASE | re.MULTILINE)
+PATTERNS = RULES.patterns
+REWRITES_BEFORE_CORRECTION = ("shorthand", "ambiguous_typos", "regional_forms", "remarks", "replacements")
+REWRITES_AFTER_CORRECTION = (
+    "separators",
+    "fixed_pairs",
+    "noise",
+    "requests",
+    "headings",
+    "word_senses",
+    "ordering",
+    "negations",
+    "clause_boundaries",
+)
+WORDS_BY_VARIANT: dict[str, str] = {
+    variant: word
+    for word, variants in load_data_file("normalization/spelling.toml")["variants"].items()
+    for variant in split_list(variants)
+}
 PUNCTUATION_REPLACEMENTS = str.maketrans({"\u2018": "'", "\u2019": "'", "\u2013": " - ", "\u2014": " - ", "\r": "\n"})
 WORD_PATTERN = re.compile(r"[^\W\d_]+(?:'\w+)?")
 BULLETS = "\u2022\u00b7\u2023"
@@ -28,9 +48,11 @@ def get_spelling_corrector() -> SpellingCorrector:
 
 def normalize_text(situation: str) -> str:
     text = replace_symbols(situation)
-    text = RULES.apply_rewrites("shorthand", text.lower() if text.isupper() or text.istitle() else text)
+    text = replace_variants(text.lower() if text.isupper() or text.istitle() else text)
+    for name in REWRITES_BEFORE_CORRECTION:
+        text = RULES.apply_rewrites(name, text)
     text = WORD_PATTERN.sub(normalize_word, replace_list_markers(text))
-    for name in ("separators", "fixed_pairs", "noise", "structure"):
+    for name in REWRITES_AFTER_CORRECTION:
         text = RULES.apply_rewrites(name, text)
     return resolve_dependent_pronouns(text)
 
@@ -39,6 +61,10 @@ def replace_symbols(text: str) -> str:
     """Replace typographic punctuation by ASCII, and arrows, bullets and emoji by commas."""
     text = unicodedata.normalize("NFKC", text).translate(PUNCTUATION_REPLACEMENTS)
     return "".join(", " if is_separator_symbol(character) else character for character in text)
+
+
+def replace_variants(text: str) -> str:
+    return re.sub(r"\w+", lambda match: WORDS_BY_VARIANT.get(match[0].lower(), match[0]), text)
 
 
 def is_separator_symbol(character: str) -> bool:

@@ -71,7 +71,7 @@ def group_actions(runs: list[list[Action]]) -> list[Group]:
         group = Group(reference_actions=run, relation=run[0].clause.relation)
         # "Before B, ..." governs the rest of its sentence; "A before B" governs the preceding run.
         while runs and not run[0].clause.is_trailing_reference and is_continuation(runs[0], run):
-            group.main_actions += runs.pop(0)
+            insert_run(group.main_actions, runs.pop(0))
         if not group.main_actions and groups:
             group.main_actions = take_main_actions(groups, run[0])
         groups.append(group)

@@ -48,8 +48,8 @@ def split_run_on(text: str, *, is_subordinate: bool, has_following_item: bool) -
         return [text[: match.start()], *main_clauses]
     if find_exact_activity(text):
         return [text]
-    items = split_at_boundaries(text, is_possible_boundary, is_introduction=is_introduction)
-    if len(items) == 1 or len(items) + (has_following_item or is_introduction) >= MIN_LIST_ITEM_COUNT:
+    items = split_at_boundaries(text, is_possible_boundary, is_introduction=False)
+    if len(items) + (has_following_item or is_introduction) >= MIN_LIST_ITEM_COUNT:
         return items
     return split_at_boundaries(text, is_certain_boundary, is_introduction=is_introduction)
 
@@ -97,7 +97,8 @@ def is_verb_after_clause(previous_words: list[str], words: list[str]) -> bool:
 
 def is_used_as_verb(previous_words: list[str], words: list[str]) -> bool:
     """Return True if words[0] is a verb, as in "checks the time" and "check email", and not in "a power nap"."""
-    if words[0].endswith(("ed", "ing")) and words[0] not in ACTION_VERBS:
+    is_present_tense = words[0].endswith("s") or words[0] == find_action_verb(words)
+    if not is_present_tense:
         return False
     if PATTERNS["phrasal_command"].match(" ".join(words)):
         return True
@@ -138,6 +139,6 @@ def is_closed_item(words: list[str]) -> bool:
 
 def can_be_clause(words: list[str]) -> bool:
     verbs = WORD_CLASSES["intransitive_verbs"] if len(words) == 1 else ACTION_VERBS
-    has_setting = not PREPOSITIONS.isdisjoint(words[1:-1]) or get_noun_category(words[-1]) == "event"
+    has_setting = not PREPOSITIONS.isdisjoint(words[:-1]) or get_noun_category(words[-1]) == "event"
     has_verb = not verbs.isdisjoint(map(get_lemma, words)) or (len(words) > 1 and find_action_verb(words))
     return bool(has_verb) or has_setting or is_closed_item(words)

@@ -1,12 +1,13 @@
 """Word classes and patterns from the data files, and the word tests that several stages share."""
 
+import re
 from collections.abc import Sequence
 from functools import lru_cache
 
 from apps.step_generation.data_files import RuleSet, load_data_file
 from apps.symbols.english import PHRASE_CACHE_SIZE, STOP_WORDS, extract_terms, get_lemmas
 
-RULES = RuleSet("patterns/*.toml", ignores_case=True)
+RULES = RuleSet("patterns/*.toml", flags=re.IGNORECASE)
 PATTERNS = RULES.patterns
 
 _data = load_data_file("vocabulary.toml")

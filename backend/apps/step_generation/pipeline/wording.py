@@ -29,7 +29,7 @@ CONJUNCTIONS = frozenset({"&", "or"})
 def adapt_wording(step: Step, situation: str, *, excluded_terms: Collection[str] = ()) -> list[Step]:
     """Use the caregiver's words, one step for each: "toast with butter and jam" spreads both."""
     for catalog_text, pattern in ALTERNATIVE_PATTERNS.items():
-        if re.search(rf"\b{catalog_text}\b", step.text):
+        if catalog_text in step.text and re.search(rf"\b{catalog_text}\b", step.text):
             words = dict.fromkeys(pattern.findall(situation))
             catalog_word = catalog_text.split()[-1]
             texts = [
