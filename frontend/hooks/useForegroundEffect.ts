@@ -1,15 +1,13 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-/** Calls `callback` on mount and on each return to the foreground. */
+/** Calls the memoized `callback` on mount and on each return to the foreground. */
 export function useForegroundEffect(callback: () => void): void {
-  const handleForeground = useEffectEvent(callback);
-
   useEffect(() => {
-    handleForeground();
+    callback();
     const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') handleForeground();
+      if (status === 'active') callback();
     });
     return () => subscription.remove();
-  }, []);
+  }, [callback]);
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useAdapters } from './useAdapters';
 import { useForegroundEffect } from './useForegroundEffect';
@@ -8,7 +8,8 @@ export function useHasVoice(): boolean {
   const { speech } = useAdapters();
   const [hasVoice, setHasVoice] = useState(true);
 
-  useForegroundEffect(() => void speech.hasVoice().then(setHasVoice));
+  const checkVoice = useCallback(() => void speech.hasVoice().then(setHasVoice), [speech]);
+  useForegroundEffect(checkVoice);
 
   return hasVoice;
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useListNotificationsQuery } from '@/services/api/generated';
@@ -13,7 +13,8 @@ export function AlertDelivery(): null {
   const { data: notifications } = useListNotificationsQuery(undefined, { refetchOnMountOrArgChange: true });
 
   // The permission can change in the system settings while the app is in the background.
-  useForegroundEffect(() => void dispatch(refreshNotificationPermission()));
+  const refreshPermission = useCallback(() => void dispatch(refreshNotificationPermission()), [dispatch]);
+  useForegroundEffect(refreshPermission);
 
   useEffect(() => {
     if (areAlertsOn) void dispatch(registerPushToken());

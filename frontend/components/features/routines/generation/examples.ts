@@ -1,7 +1,7 @@
 import { isRewardSet } from '@/utils/reward';
 
-import { isSameCard } from '../editor/routineContent';
 import type { NewRoutineValues } from './newRoutineForm';
+import { isSameCard } from '../editor/routineContent';
 
 interface RoutineExample extends Omit<NewRoutineValues, 'id'> {
   symbolId: string;
