@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { useColors } from '@/hooks/useColors';
 
 /** A check mark for a success background, heavier than the icon font's. */
-export function CheckMark({ size }: { size: number }): ReactNode {
+export const CheckMark = memo(function CheckMark({ size }: { size: number }): ReactNode {
   const colors = useColors();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
@@ -18,4 +18,4 @@ export function CheckMark({ size }: { size: number }): ReactNode {
       />
     </Svg>
   );
-}
+});

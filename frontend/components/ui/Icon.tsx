@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ColorName } from '@/constants/colors';
 import { useColors } from '@/hooks/useColors';
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** A decorative icon; the enclosing control carries the accessibility label. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
   const colors = useColors();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

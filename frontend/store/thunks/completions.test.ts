@@ -59,7 +59,10 @@ it('uploads a held check after the clock is set back', async () => {
 it('uploads an undo that was made during the check’s upload', async () => {
   const { store, server } = await createLearnerStore();
 
-  store.dispatch(undoCheck(queueCheck(store, 'card-1')));
+  const check = queueCheck(store, 'card-1');
+  // Starts the upload without letting it finish.
+  jest.advanceTimersByTime(0);
+  store.dispatch(undoCheck(check));
   await flushPendingWork();
 
   expect(server.getUploadedCompletions().map(({ undone }) => undone)).toEqual([false, true]);

@@ -20,7 +20,8 @@ function queueCompletion(completion: QueuedCompletion): AppThunk {
     const ownerId = selectOwnerId(getState());
     if (ownerId === null) throw new Error(`cannot queue completion ${completion.id} without a session`);
     dispatch(completionQueued({ ...completion, ownerId }));
-    void services.syncEngine?.flushCompletionQueue();
+    // The timer lets the next card render before the request is built.
+    setTimeout(() => void services.syncEngine?.flushCompletionQueue());
   };
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, ReduceMotion, useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
@@ -47,7 +47,7 @@ function HoldProgressRing(): ReactNode {
 }
 
 /** Opens the PIN pad after a 2-second hold, or through its screen reader action. */
-export function LockButton({ onOpen }: { onOpen: () => void }): ReactNode {
+export const LockButton = memo(function LockButton({ onOpen }: { onOpen: () => void }): ReactNode {
   const styles = useStyles();
   const [pressState, setPressState] = useState<'idle' | 'held' | 'released'>('idle');
 
@@ -86,7 +86,7 @@ export function LockButton({ onOpen }: { onOpen: () => void }): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   button: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
