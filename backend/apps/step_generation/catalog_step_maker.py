@@ -21,10 +21,9 @@ from apps.step_generation.validation import validate_step, validate_steps
 
 
 def parse_situation(situation: str) -> Request:
-    text = normalize_text(situation)
-    # Normalization removes parentheses and corrects typos, so either form can be the one that matches.
+    # A harm that a typo hides here is found when the corrected steps are validated.
     reject_harmful_text(situation)
-    reject_harmful_text(text)
+    text = normalize_text(situation)
     clauses, exclusions = split_exclusions(split_clauses(text))
     phrases = complete_phrases(parse_clauses(clauses))
     actions = remove_headings(remove_background(resolve_actions(phrases), clauses))

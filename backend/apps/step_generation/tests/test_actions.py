@@ -26,6 +26,10 @@ def test_vague_command_takes_the_catalog_wording():
     assert parse_action_texts("do his teeth") == ["Brush your teeth"]
 
 
+def test_list_item_keeps_a_word_that_the_summary_lacks():
+    assert parse_action_texts("soccer practice, zoo") == ["Go to soccer practice", "Go to the zoo"]
+
+
 def test_unknown_noun_is_kept_inside_a_list():
     assert parse_action_texts("snack, forest school, lunch") == ["Eat your snack", "Forest school", "Eat lunch"]
 

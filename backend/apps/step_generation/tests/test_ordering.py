@@ -20,6 +20,8 @@ from apps.step_generation.tests.helpers import parse_action_texts
         "tv. before that homework, and before that lunch",
         "lunch, then tv. Oh and homework before tv",
         "lunch. no tv until homework is done",
+        "lunch. if he does his homework he can watch tv",
+        "before tv but after lunch, homework",
         "lunch. no tv until homework is done, then he can watch tv",
     ],
 )

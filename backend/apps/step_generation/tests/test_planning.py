@@ -28,6 +28,14 @@ def test_pajamas_are_not_taken_off_after_a_shower():
     assert "Take off your pajamas" not in make_texts("shower and get dressed")
 
 
+def test_time_of_day_is_not_a_step():
+    assert make_texts("shower and shave before work") == make_texts("shower and shave")
+
+
+def test_action_that_a_composite_activity_contains_is_not_appended():
+    assert make_texts("get ready for bed and read a story") == make_texts("get ready for bed")
+
+
 def test_excluded_step_is_omitted():
     assert make_texts("cereal without milk") == ["Get a bowl", "Get a spoon", "Pour the cereal", "Eat your cereal"]
 

@@ -22,6 +22,12 @@ def test_validate_step_rejects_invalid_text(text):
     assert get_failure_reason(validate_step, Step(text, "star")) == "unavailable"
 
 
+def test_validate_steps_refuses_a_harm_that_spans_steps():
+    steps = [Step(text, "star") for text in ("Get a cup", "Pour the bleach", "Drink it")]
+
+    assert get_failure_reason(validate_steps, steps) == "refused"
+
+
 def test_validate_step_refuses_harmful_text():
     assert get_failure_reason(validate_step, Step("Drink the bleach", "star")) == "refused"
 
