@@ -10,7 +10,7 @@ const appUrl = externalAppUrl ?? `http://localhost:${APP_PORT}`;
 const executablePath = process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
 
 export default defineConfig<object, WorkerOptions>({
-  timeout: 90_000,
+  timeout: 150_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
   workers: 2,

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import type { Routine } from '../../frontend/services/api/generated';
 import { expect, test } from '../support/fixtures';
 import { completeCard, expectCard, pressButton } from '../support/flows';
 import {
@@ -108,37 +109,52 @@ test('a suggested step is pending until it is approved', async ({ page, caregive
   await expect(page.getByText('Pending', { exact: true })).toBeHidden();
 });
 
-for (const delivery of ['a live update', 'a version conflict']) {
-  test(`two caregivers editing at once keep both edits after ${delivery}`, async ({ page, secondPage, caregiver }) => {
-    const learner = await caregiver.createLearner();
-    const routine = await caregiver.createRoutine(learner.id);
-    const isLive = delivery === 'a live update';
-    await openRoutineEditor(page, caregiver, routine);
-    await openRoutineEditor(secondPage, await caregiver.addCoCaregiver(learner.id), routine);
-    await editCardText(page, 2, 'Wash with soap');
-    if (!isLive) {
-      // Serves the first version to this phone until it tries to save.
-      let hasSentSave = false;
-      await page.route(`**/routines/${routine.id}`, (route) => {
-        hasSentSave ||= route.request().method() === 'PUT';
-        return hasSentSave ? route.continue() : route.fulfill({ json: routine });
-      });
-    }
-    await editCardText(secondPage, 4, 'Put on your jumper');
-    await dragCard(secondPage, 4, 1);
-    await expect(getCardButtons(secondPage).first()).toHaveText('Put on your jumper');
-    await saveRoutine(secondPage);
+test.describe('two caregivers editing at once keep both edits', () => {
+  const MERGED_TEXTS = ['Put on your jumper', 'Turn on the water', 'Wash with soap', 'Dry your face'];
+  let routine: Routine;
 
-    if (!isLive) await pressButton(page, 'Save');
+  async function saveMergedRoutine(page: Page) {
     await expect(page.getByText('1 card changed, new order.')).toBeVisible();
     await pressButton(page, 'I’ve checked it');
     await saveRoutine(page);
+  }
 
-    const expectedTexts = ['Put on your jumper', 'Turn on the water', 'Wash with soap', 'Dry your face'];
-    await expect(getCardButtons(page)).toHaveText(expectedTexts);
-    await expect(getCardButtons(secondPage)).toContainText(expectedTexts);
+  test.beforeEach(async ({ page, secondPage, caregiver }) => {
+    const learner = await caregiver.createLearner();
+    routine = await caregiver.createRoutine(learner.id);
+    await openRoutineEditor(page, caregiver, routine);
+    await openRoutineEditor(secondPage, await caregiver.addCoCaregiver(learner.id), routine);
+    await editCardText(page, 2, 'Wash with soap');
+    await editCardText(secondPage, 4, 'Put on your jumper');
+    await dragCard(secondPage, 4, 1);
+    await expect(getCardButtons(secondPage).first()).toHaveText('Put on your jumper');
   });
-}
+
+  test('after a live update', async ({ page, secondPage }) => {
+    await saveRoutine(secondPage);
+
+    await saveMergedRoutine(page);
+
+    await expect(getCardButtons(page)).toHaveText(MERGED_TEXTS);
+    await expect(getCardButtons(secondPage)).toContainText(MERGED_TEXTS);
+  });
+
+  test('after a version conflict', async ({ page, secondPage }) => {
+    // Serves the first version to this phone until it tries to save.
+    let hasSentSave = false;
+    await page.route(`**/routines/${routine.id}`, (route) => {
+      hasSentSave ||= route.request().method() === 'PUT';
+      return hasSentSave ? route.continue() : route.fulfill({ json: routine });
+    });
+    await saveRoutine(secondPage);
+
+    await pressButton(page, 'Save');
+    await saveMergedRoutine(page);
+
+    await expect(getCardButtons(page)).toHaveText(MERGED_TEXTS);
+    await expect(getCardButtons(secondPage)).toContainText(MERGED_TEXTS);
+  });
+});
 
 test('a library photo reaches Learner mode resized and upright', async ({ page, caregiver }) => {
   const learner = await caregiver.createLearner();
