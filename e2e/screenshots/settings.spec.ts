@@ -38,7 +38,7 @@ test('learner settings', async ({ page, caregiver }) => {
   await captureScreen(page, 'settings/offline');
 
   await scrollToHeading(page, 'Voice');
-  await captureScreen(page, 'settings/not-saved-and-no-voice');
+  await captureScreen(page, 'settings/no-voice');
 });
 
 test('learner settings sheets', async ({ page, caregiver }) => {

@@ -76,7 +76,10 @@ const useStyles = createStyleHook((colors) => ({
   bar: { flexDirection: 'row', gap: 10, paddingHorizontal: 16 },
   narrowBar: { gap: 6, paddingHorizontal: spacing.small },
   capsule: { flex: 1, height: sizes.tabBar, borderRadius: sizes.tabBar / 2 },
-  solidCapsule: { backgroundColor: colors.surface, boxShadow: `0 6px 20px ${colors.shadow}` },
+  solidCapsule: {
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 0 1px ${colors.separator}, 0 6px 20px ${colors.shadow}`,
+  },
   tabs: { flex: 1, flexDirection: 'row', paddingHorizontal: 6 },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   action: {

@@ -47,6 +47,6 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: radius.round,
     backgroundColor: colors.pictureTile,
   },
-  message: { maxWidth: 320 },
+  message: { maxWidth: 300 },
   action: { marginTop: spacing.gap, paddingHorizontal: spacing.section },
 }));

@@ -47,7 +47,7 @@ export function Notice({ message, title, tone = 'info', icon, actions }: NoticeP
               key={label}
               aria-label={label}
               onPress={() => onPress()}
-              style={[styles.action, { backgroundColor: colors.surface }]}
+              style={[styles.action, { backgroundColor: colors.surface, borderColor: colors[content] }]}
             >
               <Text variant="label" color={content} isCentered>
                 {label}
@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: 14,
     borderRadius: radius.button,
+    borderWidth: StyleSheet.hairlineWidth,
   },
 });

@@ -50,7 +50,9 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
     gap: spacing.gap,
     borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  doneButton: { backgroundColor: colors.success },
+  doneButton: { borderWidth: 0, backgroundColor: colors.success },
 }));
