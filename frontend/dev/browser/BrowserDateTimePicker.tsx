@@ -1,4 +1,3 @@
-
 import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/ui/Button';
 import { radius, spacing } from '@/constants/layout';
