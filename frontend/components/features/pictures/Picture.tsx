@@ -16,6 +16,17 @@ export interface PictureSource {
   image_id: string | null;
 }
 
+interface PictureProps {
+  source: PictureSource;
+  /** `contain` shows the whole photo in a parent that is not square. */
+  photoFit?: 'cover' | 'contain';
+}
+
+interface PhotoPictureProps extends Pick<PictureProps, 'photoFit'> {
+  imageId: string;
+  fallback: ReactNode;
+}
+
 function SymbolPicture({ symbolId }: { symbolId: string }): ReactNode {
   // Action symbols have a margin inside their viewBox; object symbols do not.
   return (
@@ -25,7 +36,7 @@ function SymbolPicture({ symbolId }: { symbolId: string }): ReactNode {
   );
 }
 
-function PhotoPicture({ imageId, fallback }: { imageId: string; fallback: ReactNode }): ReactNode {
+function PhotoPicture({ imageId, photoFit, fallback }: PhotoPictureProps): ReactNode {
   const uri = usePhotoUri(imageId);
   const [hasFailed, setHasFailed] = useState(false);
   if (uri === null || hasFailed) return fallback;
@@ -35,7 +46,7 @@ function PhotoPicture({ imageId, fallback }: { imageId: string; fallback: ReactN
       accessibilityLabel=""
       source={{ uri }}
       cachePolicy="memory"
-      contentFit="cover"
+      contentFit={photoFit}
       onError={() => setHasFailed(true)}
       style={StyleSheet.absoluteFill}
     />
@@ -43,10 +54,10 @@ function PhotoPicture({ imageId, fallback }: { imageId: string; fallback: ReactN
 }
 
 /** Fills its parent with the photo, or with the symbol while there is no usable photo. */
-export const Picture = memo(function Picture({ source }: { source: PictureSource }): ReactNode {
+export const Picture = memo(function Picture({ source, photoFit = 'cover' }: PictureProps): ReactNode {
   const symbol = <SymbolPicture symbolId={source.symbol_id ?? DEFAULT_REWARD_SYMBOL_ID} />;
   if (source.image_id === null) return symbol;
-  return <PhotoPicture key={source.image_id} imageId={source.image_id} fallback={symbol} />;
+  return <PhotoPicture key={source.image_id} imageId={source.image_id} photoFit={photoFit} fallback={symbol} />;
 });
 
 const styles = StyleSheet.create({

@@ -55,7 +55,7 @@ export function CardPictureLayer({ source, relativeIndex, tileTransform }: CardP
 
   return (
     <Animated.View aria-hidden style={[styles.layer, { zIndex: 1 - relativeIndex }, animatedStyle]}>
-      {isPictureMounted && <Picture source={source} />}
+      {isPictureMounted && <Picture source={source} photoFit="contain" />}
     </Animated.View>
   );
 }
