@@ -131,7 +131,7 @@ def find_activity(text: str, *, has_verb: bool) -> Activity | None:
     # Without a verb, only the last noun supports the match, so a single modifier is accepted.
     modifier_indexes = range(has_verb, len(terms) - 1)[-(MAX_MODIFIER_COUNT if has_verb else 1) :]
     for index in reversed(modifier_indexes):
-        if terms[index] in PARTICLES or PATTERNS["meaning_modifier"].fullmatch(terms[index]):
+        if not PARTICLES.isdisjoint(terms[index:]) or PATTERNS["meaning_modifier"].fullmatch(terms[index]):
             return None
         remaining_terms = {*terms[:index], terms[-1]}
         if remaining_terms - GENERIC_TERMS and (activity := find_activity_by_terms(remaining_terms)):

@@ -27,7 +27,7 @@ def remove_headings(actions: Sequence[Action]) -> list[Action]:
 
 
 def is_heading(action: Action, following: Sequence[Action], index: int) -> bool:
-    if not following or following[0].clause.separator is Separator.THEN:
+    if not following or following[0].clause.separator is Separator.THEN or is_positioned_item(action):
         return False
     is_title = bool(PATTERNS["title"].search(action.clause.text))
     if len(following) < MIN_STEP_COUNT:
@@ -42,16 +42,21 @@ def is_heading(action: Action, following: Sequence[Action], index: int) -> bool:
     return index == 0 and action.clause.relation is None and (is_title or (is_own_sentence and is_introduction))
 
 
+def is_positioned_item(action: Action) -> bool:
+    return action.clause.position is not None and not action.clause.is_heading
+
+
 def find_topics(phrases: Sequence[Phrase], situation: str) -> list[Action]:
     has_need_cue = bool(PATTERNS["need_cue"].search(situation))
-    topics: dict[Activity, Action] = {}
+    # Activities with the same picture, such as "bus" and "school bus", are one topic.
+    topics: dict[str, Action] = {}
     for phrase in phrases:
         for activity in find_phrase_topics(phrase, has_need_cue=has_need_cue):
-            topics[activity] = Action(activity.summary, activity, phrase.clause)
+            topics[activity.summary.symbol_id] = Action(activity.summary, activity, phrase.clause)
     requests = [phrase for phrase in phrases if phrase.kind is not PhraseKind.STATEMENT]
     if not topics and len(requests) < MIN_STEP_COUNT:
         return find_implied_topics(requests)
-    specific_topics = [topic for activity, topic in topics.items() if not activity.is_setting]
+    specific_topics = [topic for topic in topics.values() if topic.activity and not topic.activity.is_setting]
     main_topics = [topic for topic in specific_topics if topic.clause.relation is not Relation.REASON]
     return main_topics or specific_topics or list(topics.values())[:1]
 

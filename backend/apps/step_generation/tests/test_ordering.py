@@ -21,6 +21,7 @@ from apps.step_generation.tests.helpers import parse_action_texts
         "lunch, then tv. Oh and homework before tv",
         "lunch. no tv until homework is done",
         "lunch. if he does his homework he can watch tv",
+        "The last step is to watch tv. Lunch, then homework",
         "before tv but after lunch, homework",
         "lunch. no tv until homework is done, then he can watch tv",
     ],

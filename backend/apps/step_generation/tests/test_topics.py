@@ -13,6 +13,10 @@ def test_heading_is_not_an_action(heading):
     assert texts == ["Put on your socks", "Put on your shoes", "Put on your hat"]
 
 
+def test_sentence_with_a_position_is_not_a_heading():
+    assert parse_action_texts("Lights out is last. Bath, teeth, story")[-1] == "Turn off the lights"
+
+
 def test_first_sentence_of_a_list_is_not_a_heading():
     assert parse_action_texts("Breakfast. Teeth. Shoes. Bus.")[0] == "Eat breakfast"
 
@@ -25,6 +29,7 @@ def test_first_sentence_of_a_list_is_not_a_heading():
         ("Mornings are a nightmare", ["morning"]),
         ("She never washes her hands", ["wash-hands"]),
         ("paying his fare", ["bus-ride"]),
+        ("I am a bus aide. He is scared of the school bus", ["school-bus"]),
         ("Her uncle is a dentist", []),
         ("She loves swimming. Please help", []),
         ("He needs to paint the bathroom", []),
