@@ -8,7 +8,7 @@ from django.conf import settings as django_settings
 from django.core.signals import request_finished, request_started
 from django.core.wsgi import get_wsgi_application
 from django.db import close_old_connections, connection, transaction
-from hypothesis import HealthCheck, Phase, seed, settings
+from hypothesis import HealthCheck, Phase, given, seed, settings, strategies
 from schemathesis.specs.openapi.checks import (
     content_type_conformance,
     response_schema_conformance,
@@ -25,6 +25,8 @@ config = schemathesis.Config.from_dict(
 )
 schema = schemathesis.openapi.from_path(django_settings.BASE_DIR / "openapi.yaml", config=config)
 schema.app = get_wsgi_application()
+# schema.parametrize() gives every operation the same node ID, and --dist=loadfile would then run only one of them.
+OPERATIONS = [result.ok() for result in schema.get_all_operations()]
 
 
 @pytest.fixture(autouse=True)
@@ -43,7 +45,7 @@ def substitute_references(generated_values, valid_values):
 
 
 @pytest.mark.django_db
-@schema.parametrize()
+@pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
 @seed(1)
 @settings(
     max_examples=EXAMPLE_COUNT,
@@ -52,7 +54,9 @@ def substitute_references(generated_values, valid_values):
     phases=[Phase.generate],
     suppress_health_check=list(HealthCheck),
 )
-def test_response_conforms_to_the_schema(case, scenario):
+@given(data=strategies.data())
+def test_response_conforms_to_the_schema(operation, scenario, data):
+    case = data.draw(strategies.one_of([operation.as_strategy(mode) for mode in schemathesis.GenerationMode]))
     case.path_parameters = scenario.get_path_parameters(case.path)
     if case.meta.generation.mode is schemathesis.GenerationMode.POSITIVE:
         substitute_references(case.query, scenario.get_query())
