@@ -32,4 +32,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { testTimeout: 120_000, projects: ['ios', 'android'].map(createProject) };
+// With a cold cache, each worker's first test transforms the whole app.
+module.exports = { testTimeout: 300_000, projects: ['ios', 'android'].map(createProject) };
