@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PictureTile } from '@/components/features/pictures/PictureTile';
@@ -11,7 +11,7 @@ import { STRIP_GAP } from './stripGeometry';
 import { useLearnerLayout } from '../useLearnerLayout';
 
 /** A routine's cards in order. Until the routine is finished, its reward is pinned at the end. */
-export function SequenceStrip({ routine }: { routine: RoutineState }): ReactNode {
+export const SequenceStrip = memo(function SequenceStrip({ routine }: { routine: RoutineState }): ReactNode {
   const { tileSize } = getSequenceLayout(routine, useLearnerLayout());
   const { reward } = routine.entry.snapshot;
   const isFinished = routine.finishingCompletion !== null;
@@ -40,7 +40,7 @@ export function SequenceStrip({ routine }: { routine: RoutineState }): ReactNode
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: STRIP_GAP },

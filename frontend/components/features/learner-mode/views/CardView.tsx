@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { radius } from '@/constants/layout';
@@ -27,13 +27,15 @@ export function CardView({ routine, speechRate, onDone }: CardViewProps): ReactN
   const replaySpeech = useReadAloud({ id, text, announcement: `${text}. ${formatStepPosition(routine)}`, speechRate });
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
+  // The strip renders after the frame that shows the new card, while the finished picture is still on its way there.
+  const stripRoutine = useDeferredValue(routine);
   const doneButton = <LargeButton kind="done" onPress={() => onDone(routine, id)} />;
   // Two lines are reserved, so that the picture keeps its size from card to card.
   const sentenceMinHeight = 2 * sentenceSize * SENTENCE_LINE_HEIGHT + 2 * gap;
 
   return (
     <>
-      <SequenceStrip routine={routine} />
+      <SequenceStrip routine={stripRoutine} />
       <View style={[styles.card, { padding: gap }, isLandscape ? { flexDirection: 'row', gap } : { paddingBottom: 0 }]}>
         <CardPicture routine={routine} label={text} onReplay={speechRate === null ? undefined : replaySpeech} />
         <View style={isLandscape && styles.fill}>
