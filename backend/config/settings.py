@@ -36,6 +36,7 @@ MIDDLEWARE = [
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    # Must be last: see its async_capable attribute.
     "apps.core.middleware.NoStoreMiddleware",
 ]
 ROOT_URLCONF = "config.urls"
